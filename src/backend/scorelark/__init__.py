@@ -1,0 +1,1 @@
+"""Scorelark: audio to sheet music."""

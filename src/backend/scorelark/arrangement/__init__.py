@@ -1,0 +1,1 @@
+"""`Performance` to `Performance`: lead sheets and arrangements."""

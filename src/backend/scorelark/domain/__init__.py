@@ -1,0 +1,1 @@
+"""The data that the engine's stages exchange, and the instrument catalogue."""

@@ -1,0 +1,1 @@
+"""`Revision` to MusicXML, MIDI, Guitar Pro and PDF."""

@@ -1,0 +1,1 @@
+"""`Performance` to `Revision`, and edits of a `Revision`."""
