@@ -1,0 +1,1 @@
+"""Development entry point, stand-ins and seed data. No release contains this package."""
