@@ -1,0 +1,67 @@
+"""Conversion of the note network's activations to notes."""
+
+import numpy as np
+
+from scorelark.analysis.inference import FloatArray
+from scorelark.analysis.notes.activations import NoteActivations
+from scorelark.analysis.onsets import OnsetPeaks, convert_to_velocities, find_onset_peaks
+from scorelark.analysis.spectrogram import (
+    BIN_COUNT,
+    BINS_PER_SEMITONE,
+    FRAME_RATE,
+    LOWEST_PITCH,
+    Spectrogram,
+    expand_magnitudes,
+)
+from scorelark.domain.performance import PerformedNote
+
+MIN_CONFIDENCE = 0.4
+PEAK_RADIUS_FRAMES = 2
+MIN_SOUNDING_PROBABILITY = 0.4
+MIN_DURATION_SEC = 0.05
+VELOCITY_PARTIALS = np.arange(1, 6)
+VELOCITY_FRAME_COUNT = 4
+VELOCITY_FFT_INDEX = 1
+
+
+def decode_notes(
+    activations: NoteActivations, spectrogram: Spectrogram, min_confidence: float = MIN_CONFIDENCE
+) -> tuple[PerformedNote, ...]:
+    """Return a note for each onset peak, sorted by start. It lasts while it sounds, or until its pitch is repeated."""
+    peaks = find_onset_peaks(activations.onsets, FRAME_RATE, min_confidence, PEAK_RADIUS_FRAMES)
+    if not len(peaks.frames):
+        return ()
+    is_repeated = np.append(np.diff(peaks.columns) == 0, False)
+    limits_sec = np.where(is_repeated, np.roll(peaks.times_sec, -1), len(activations.onsets) / FRAME_RATE)
+    velocities = convert_to_velocities(measure_attack_amplitudes(peaks, spectrogram))
+    notes = []
+    for index in np.argsort(peaks.times_sec, kind="stable"):
+        column, start_sec = int(peaks.columns[index]), float(peaks.times_sec[index])
+        sounding = activations.sounding[:, column]
+        duration_sec = measure_duration(sounding, MIN_SOUNDING_PROBABILITY, start_sec, float(limits_sec[index]))
+        velocity, confidence = int(velocities[index]), float(peaks.confidences[index])
+        notes.append(PerformedNote(LOWEST_PITCH + column, start_sec, duration_sec, velocity, confidence))
+    return tuple(notes)
+
+
+def measure_duration(probabilities: FloatArray, threshold: float, start_sec: float, limit_sec: float) -> float:
+    """Return the time from `start_sec` until `probabilities` fall below `threshold`, or until `limit_sec`."""
+    first_frame = round((start_sec + MIN_DURATION_SEC) * FRAME_RATE)
+    frames_below = first_frame + np.flatnonzero(
+        probabilities[first_frame : int(limit_sec * FRAME_RATE) + 1] < threshold
+    )
+    if not len(frames_below):
+        return limit_sec - start_sec
+    frame = int(frames_below[0])
+    before, after = probabilities[frame - 1 : frame + 1].tolist()
+    crossing_frame = frame - (threshold - after) / (max(before, threshold) - after)
+    return min(max(crossing_frame / FRAME_RATE - start_sec, MIN_DURATION_SEC), limit_sec - start_sec)
+
+
+def measure_attack_amplitudes(peaks: OnsetPeaks, spectrogram: Spectrogram) -> FloatArray:
+    """Return the greatest combined amplitude of each note's lowest partials just after its onset."""
+    frames = (peaks.frames[:, None] + np.arange(VELOCITY_FRAME_COUNT)).clip(max=len(spectrogram.log_magnitudes) - 1)
+    semitones = peaks.columns[:, None] + 12 * np.log2(VELOCITY_PARTIALS)
+    bins = (BINS_PER_SEMITONE * semitones + 1).round().astype(int).clip(max=BIN_COUNT - 1)
+    partials = expand_magnitudes(spectrogram.log_magnitudes[frames[:, :, None], bins[:, None], VELOCITY_FFT_INDEX])
+    return np.asarray(np.linalg.norm(partials, axis=2).max(axis=1), np.float32)
