@@ -9,7 +9,7 @@ import numpy as np
 from scorelark.audio.encoding import encode_mp3
 from scorelark.audio.synthesis import synthesize_parts
 from scorelark.domain.performance import PerformedNote, PerformedPart
-from scorelark.domain.pitch import get_pitch_class
+from scorelark.domain.pitch import parse_pitch
 
 CLIP_DIRECTORY = Path(__file__).parent
 LEADING_SILENCE_SEC = 0.4
@@ -41,10 +41,6 @@ def parse_line(line: str, tempo_bpm: float, rng: np.random.Generator) -> list[Pe
                 notes.append(PerformedNote(pitch, start_sec, HELD_FRACTION * length_sec, int(rng.integers(78, 96))))
             position_sec += length_sec
     return notes
-
-
-def parse_pitch(name: str) -> int:
-    return 12 * (int(name[-1]) + 1) + get_pitch_class(name[:-1])
 
 
 def load_tunes() -> dict[str, Tune]:

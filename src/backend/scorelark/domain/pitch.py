@@ -1,5 +1,6 @@
 """Note names and keys. A name's position on the line of fifths is 0 for C, 1 for G and -2 for Bb."""
 
+import re
 from dataclasses import dataclass
 from typing import Annotated, Literal
 
@@ -28,6 +29,15 @@ def get_alteration(note_name: str) -> int:
 
 def get_pitch_class(note_name: str) -> int:
     return 7 * convert_name_to_fifths(note_name) % 12
+
+
+def parse_pitch(text: str) -> int:
+    """Return the MIDI pitch of a note name with its octave, such as `F#2`; `C4` is 60."""
+    match = re.fullmatch(r"([A-G][#b]?)([0-8])", text.capitalize().replace("♯", "#").replace("♭", "b"))
+    if match is None:
+        raise ValueError(f"pitch={text!r} must be a note name with an octave, such as 'F#2'")
+    note_name, octave = match.groups()
+    return 12 * (int(octave) + 1) + get_pitch_class(note_name[0]) + get_alteration(note_name)
 
 
 def find_nearest_fifths(pitch_midi: int, center_fifths: float) -> int:

@@ -1,0 +1,62 @@
+"""Division of a keyboard part between the hands, by a split pitch that moves with the music."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from functools import lru_cache
+
+import numpy as np
+
+from scorelark.domain.revision import Note
+from scorelark.domain.viterbi import FloatArray, find_cheapest_path
+from scorelark.notation.grouping import list_performed_chords
+
+SPLIT_PITCHES = np.arange(39.5, 85)
+CENTRAL_SPLIT_PITCH = 58.5
+COMFORTABLE_SPAN_SEMITONES = 12
+MAX_SPAN_SEMITONES = 14
+MAX_HAND_NOTE_COUNT = 5
+CLEARANCE_SEMITONES = 3
+"""The split prefers the gap between the hands: a note nearer to it than this adds to its cost."""
+REACH_SEMITONES = 16
+"""A note farther from the split than this draws the split towards it."""
+
+OFF_CENTER_COST = 0.03
+CROWDING_COST = 0.3
+REACH_COST = 0.05
+SPAN_COST = 0.01
+STRETCH_COST = 1.5
+UNPLAYABLE_COST = 6.0
+SPLIT_MOVE_COST = 0.3
+
+
+def assign_hands(notes: Sequence[Note]) -> list[Note]:
+    """Put each note on staff 1, the right hand, or on staff 2."""
+    chords = list_performed_chords(notes)
+    state_costs = np.array([compute_split_costs(tuple(sorted(note.pitch_midi for note in chord))) for chord in chords])
+    path = find_cheapest_path(state_costs, SPLIT_MOVE_COST * np.abs(SPLIT_PITCHES - SPLIT_PITCHES[:, None]))
+    return [
+        replace(note, staff=1 if note.pitch_midi > SPLIT_PITCHES[split_index] else 2)
+        for chord, split_index in zip(chords, path, strict=True)
+        for note in chord
+    ]
+
+
+@lru_cache(maxsize=4096)
+def compute_split_costs(pitches: tuple[int, ...]) -> FloatArray:
+    """Return the cost of each of `SPLIT_PITCHES` for a chord with the ascending `pitches`."""
+    distances = np.abs(SPLIT_PITCHES - np.array(pitches)[:, None])
+    costs = OFF_CENTER_COST * np.abs(SPLIT_PITCHES - CENTRAL_SPLIT_PITCH)
+    costs += CROWDING_COST * (CLEARANCE_SEMITONES - distances).clip(0).sum(axis=0)
+    costs += REACH_COST * (distances - REACH_SEMITONES).clip(0).sum(axis=0)
+    costs_by_left_count = [
+        compute_hand_cost(pitches[:left_count]) + compute_hand_cost(pitches[left_count:])
+        for left_count in range(len(pitches) + 1)
+    ]
+    return np.asarray(costs + np.take(costs_by_left_count, np.searchsorted(pitches, SPLIT_PITCHES)))
+
+
+def compute_hand_cost(pitches: tuple[int, ...]) -> float:
+    span = pitches[-1] - pitches[0] if pitches else 0
+    is_unplayable = span > MAX_SPAN_SEMITONES or len(pitches) > MAX_HAND_NOTE_COUNT
+    cost = SPAN_COST * span * len(pitches) + STRETCH_COST * (span > COMFORTABLE_SPAN_SEMITONES)
+    return cost + UNPLAYABLE_COST * is_unplayable

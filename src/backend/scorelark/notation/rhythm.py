@@ -1,0 +1,50 @@
+"""Written rhythm from performed times, for one part or for the whole score."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from scorelark.domain.fretboard import get_part_fretboard
+from scorelark.domain.instruments import INSTRUMENTS
+from scorelark.domain.performance import BeatGrid
+from scorelark.domain.revision import Note, Part, Revision
+from scorelark.notation.drums import notate_drum_hits
+from scorelark.notation.durations import assign_durations
+from scorelark.notation.fingering import assign_strings
+from scorelark.notation.grouping import group_notes, list_written_chords
+from scorelark.notation.marks import quantize_chords, quantize_pedal_marks
+from scorelark.notation.measure_layout import lay_out_measures, remove_empty_end_measures
+from scorelark.notation.quantization import quantize_onsets
+from scorelark.notation.subdivisions import get_beat_ticks
+from scorelark.notation.voices import assign_voices, is_multi_voice
+
+
+def notate_rhythm(revision: Revision, beat_grid: BeatGrid) -> Revision:
+    """Lay out the measures of `beat_grid`, and derive the ticks of every note and mark from its performed times."""
+    revision = lay_out_measures(revision, beat_grid)
+    notes_by_part = group_notes(revision.notes, lambda note: note.part_id)
+    notes = [note for part in revision.parts for note in notate_part_rhythm(part, notes_by_part[part.id], revision)]
+    revision = remove_empty_end_measures(replace(revision, notes=tuple(notes)))
+    return replace(revision, chords=quantize_chords(revision), pedal_marks=quantize_pedal_marks(revision))
+
+
+def notate_part_rhythm(part: Part, notes: Sequence[Note], revision: Revision) -> list[Note]:
+    if not notes:
+        return []
+    instrument = INSTRUMENTS[part.instrument]
+    # Chords that are already written, such as those of an edit or a merge, stay whatever the instrument.
+    written_chords = list_written_chords(note for note in notes if note.duration_ticks)
+    max_polyphony = max([instrument.max_polyphony, *map(len, written_chords)])
+    notes = quantize_onsets(notes, revision, is_monophonic=max_polyphony == 1)
+    notes = [note for chord in list_written_chords(notes) for note in limit_chord(chord, max_polyphony)]
+    if instrument.is_drums:
+        return notate_drum_hits(notes, get_beat_ticks(revision))
+    notes = assign_voices(notes, revision) if is_multi_voice(instrument) else [replace(note, voice=1) for note in notes]
+    notes = assign_durations(notes, revision)
+    return assign_strings(notes, get_part_fretboard(part)) if part.has_tab else notes
+
+
+def limit_chord(chord: list[Note], max_note_count: int) -> list[Note]:
+    """Keep the most prominent notes of `chord`, one per pitch."""
+    ranked_notes = sorted(chord, key=lambda note: note.confidence * note.duration_sec, reverse=True)
+    unisons = group_notes(ranked_notes, lambda note: note.pitch_midi).values()
+    return [unison[0] for unison in unisons][:max_note_count]
