@@ -1,0 +1,1 @@
+"""Assignment of detected notes to players, and of players to instruments."""

@@ -1,0 +1,1 @@
+"""Transcription of the sung melody from the vocal stem."""

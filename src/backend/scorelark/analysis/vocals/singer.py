@@ -1,0 +1,78 @@
+"""The sung line of a recording, and the calibrated probability that a voice sings it."""
+
+from dataclasses import dataclass
+
+import numpy as np
+from numpy.typing import NDArray
+from scipy.special import expit, logit
+from swift_f0 import PitchResult
+
+from scorelark.analysis.inference import FloatArray, run_network
+from scorelark.analysis.parts.classes import INSTRUMENT_CODES
+from scorelark.analysis.parts.evidence import NoteEvidence
+from scorelark.analysis.parts.note_table import NoteTable, get_durations_sec
+from scorelark.analysis.stems.filtering import filter_mix
+from scorelark.analysis.stems.groups import StemGroup
+from scorelark.analysis.stems.masks import GroupMasks
+from scorelark.analysis.vocals.contour import CONTOUR_SAMPLE_RATE, convert_hz_to_pitch, find_frames, track_pitch
+from scorelark.audio.samples import StereoSamples, downmix_to_mono
+
+NETWORK_NAME = "singer_confidence"
+VOCALS = "vocals"
+MIN_VOICED_CONFIDENCE = 0.5
+MAX_SUNG_DEVIATION_SEMITONES = 1.0
+MIN_SUNG_FRACTION = 0.5
+MAX_GLIDE_SEMITONES = 0.5
+FEATURE_FLOOR = 0.01
+
+
+@dataclass(frozen=True)
+class SungLine:
+    contour: PitchResult
+    is_sung: NDArray[np.bool_]
+    """For each note of the evidence, whether it follows the contour."""
+    features: FloatArray
+    """The input of `predict_singer_confidence`."""
+
+
+def read_sung_line(samples: StereoSamples, group_masks: GroupMasks, evidence: NoteEvidence) -> SungLine:
+    stem = filter_mix(samples, group_masks, group_masks.masks[:, StemGroup.VOCALS])
+    contour = track_pitch(downmix_to_mono(stem, CONTOUR_SAMPLE_RATE))
+    pitches = np.where(contour.confidence >= MIN_VOICED_CONFIDENCE, convert_hz_to_pitch(contour.pitch_hz), np.nan)
+    is_sung = find_sung_notes(evidence.notes, pitches)
+    sung_durations_sec = get_durations_sec(evidence.notes) * is_sung
+    vocal_probabilities = get_vocal_probabilities(evidence)
+    vocal_probability = vocal_probabilities @ sung_durations_sec / (sung_durations_sec.sum() + FEATURE_FLOOR)
+    glides = np.abs(np.diff(pitches)).clip(max=MAX_GLIDE_SEMITONES)
+    voiced_count = np.count_nonzero(np.isfinite(glides))
+    features = [
+        np.log(measure_vocal_share(group_masks) + FEATURE_FLOOR),
+        np.log(voiced_count / len(pitches) + FEATURE_FLOOR),
+        np.log(np.nansum(glides) / max(voiced_count, 1) + FEATURE_FLOOR),
+        logit(np.clip(vocal_probability, FEATURE_FLOOR, 1 - FEATURE_FLOOR)),
+    ]
+    return SungLine(contour, is_sung, np.array(features, np.float32))
+
+
+def predict_singer_confidence(sung_line: SungLine) -> float:
+    [logits] = run_network(NETWORK_NAME, features=sung_line.features[None])
+    return float(expit(logits[0]))
+
+
+def get_vocal_probabilities(evidence: NoteEvidence) -> NDArray[np.floating]:
+    return np.exp(evidence.log_probabilities[:, INSTRUMENT_CODES.index(VOCALS)])
+
+
+def measure_vocal_share(group_masks: GroupMasks) -> float:
+    """Return the vocal stem's share of the power of the mix, in the frames where the stem sounds."""
+    mix_powers = np.square(group_masks.magnitudes).sum(axis=1)
+    vocal_powers = np.square(group_masks.magnitudes * group_masks.masks[:, StemGroup.VOCALS, 0]).sum(axis=1)
+    return float(vocal_powers @ (vocal_powers / mix_powers) / (vocal_powers.sum() + FEATURE_FLOOR))
+
+
+def find_sung_notes(notes: NoteTable, contour_pitches: NDArray[np.floating]) -> NDArray[np.bool_]:
+    is_sung = np.zeros(len(notes), bool)
+    for index, (start_sec, end_sec, pitch) in enumerate(notes[["start_sec", "end_sec", "pitch"]].tolist()):
+        is_near = np.abs(contour_pitches[find_frames(start_sec, end_sec)] - pitch) <= MAX_SUNG_DEVIATION_SEMITONES
+        is_sung[index] = np.count_nonzero(is_near) > MIN_SUNG_FRACTION * len(is_near)
+    return is_sung
