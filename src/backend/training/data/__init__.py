@@ -1,0 +1,1 @@
+"""Preparation of the sounds and pieces that the renderer draws from."""

@@ -1,0 +1,1 @@
+"""Random labelled audio clips."""

@@ -1,0 +1,100 @@
+"""Rendering of a drum part with a kit whose drums are retuned, damped and balanced at random."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from scorelark.analysis.inference import FloatArray
+from training.data.bank import RENDER_SAMPLE_RATE, Bank, DrumKey, Patch, Sample
+from training.rendering.parts import Notes, Part, RenderedPart
+from training.rendering.playback import add_at, interpolate_samples
+from training.rendering.randomness import Rng, choose_item, draw_log_uniform
+
+LEVELS_DB = {
+    DrumKey.KICK: 0,
+    DrumKey.SIDE_STICK: -10,
+    DrumKey.SNARE: -1,
+    DrumKey.CLAP: -6,
+    DrumKey.CLOSED_HI_HAT: -16,
+    DrumKey.PEDAL_HI_HAT: -17,
+    DrumKey.OPEN_HI_HAT: -13,
+    DrumKey.LOW_TOM: -1,
+    DrumKey.MID_TOM: -2,
+    DrumKey.HIGH_TOM: -2,
+    DrumKey.CRASH: -8,
+    DrumKey.RIDE: -15,
+    DrumKey.RIDE_BELL: -13,
+    DrumKey.HAND_PERCUSSION: -15,
+}
+HI_HAT_KEYS = (DrumKey.CLOSED_HI_HAT, DrumKey.PEDAL_HI_HAT, DrumKey.OPEN_HI_HAT)
+SUBSTITUTION_PROBABILITY = 0.35
+MAX_LAYER_COUNT = 3
+CHOKE_GAINS = np.geomspace(1, 0.01, RENDER_SAMPLE_RATE // 16, dtype=np.float32)
+
+
+@dataclass(frozen=True)
+class Layer:
+    dynamic: float
+    samples: FloatArray
+
+
+def render_drum_part(rng: Rng, bank: Bank, part: Part, sample_count: int) -> RenderedPart:
+    output = np.zeros(sample_count, np.float32)
+    patches = bank.patches_by_instrument["drums"]
+    library = choose_item(rng, patches).library
+    cymbal_gain_db = rng.normal(0, 3)
+    for drum in map(DrumKey, np.unique(part.notes["pitch"])):
+        is_cymbal = drum in (*HI_HAT_KEYS, DrumKey.CRASH, DrumKey.RIDE, DrumKey.RIDE_BELL)
+        level_db = LEVELS_DB[drum] + rng.normal(0, 3) + is_cymbal * cymbal_gain_db
+        layers = build_layers(rng, bank, choose_drum_patch(rng, patches, library, drum), level_db)
+        add_hits(rng, output, part.notes, drum, layers)
+    is_in_clip = (part.notes["start_sec"] >= 0) & (part.notes["start_sec"] < sample_count / RENDER_SAMPLE_RATE)
+    return RenderedPart("drums", part.notes[is_in_clip], output)
+
+
+def choose_drum_patch(rng: Rng, patches: list[Patch], library: str, drum: DrumKey) -> Patch:
+    """Usually take `drum` from the kits of `library`, and otherwise from any kit."""
+    candidates = [patch for patch in patches if patch.samples[0].pitch == drum]
+    library_candidates = [patch for patch in candidates if patch.library == library]
+    is_substituted = not library_candidates or rng.random() < SUBSTITUTION_PROBABILITY
+    return choose_item(rng, candidates if is_substituted else library_candidates)
+
+
+def build_layers(rng: Rng, bank: Bank, patch: Patch, level_db: float) -> list[Layer]:
+    rate = 2 ** (rng.normal(0, 1.6) / 12)
+    is_ringing = patch.samples[0].pitch in (DrumKey.OPEN_HI_HAT, DrumKey.CRASH, DrumKey.RIDE, DrumKey.RIDE_BELL)
+    damping_per_sample = draw_log_uniform(rng, 0.05, 1.5 if is_ringing else 15) / RENDER_SAMPLE_RATE
+    comb_delay, comb_gain = int(draw_log_uniform(rng, 1, 100)), rng.uniform(-0.6, 0.6)
+
+    def build_layer(sample: Sample) -> Layer:
+        source = bank.read_audio(sample.span)
+        positions = np.arange(
+            0, min(len(source), 1.3 * sample.audible_sec * RENDER_SAMPLE_RATE + 800), rate, np.float32
+        )
+        samples = interpolate_samples(source, positions) * np.exp(-damping_per_sample * positions)
+        samples[comb_delay:] += comb_gain * samples[:-comb_delay]
+        return Layer(sample.dynamic, samples * np.float32(sample.gain * 10 ** (level_db / 20)))
+
+    return [build_layer(patch.samples[index]) for index in rng.permutation(len(patch.samples))[:MAX_LAYER_COUNT]]
+
+
+def add_hits(rng: Rng, output: FloatArray, notes: Notes, drum: DrumKey, layers: list[Layer]) -> None:
+    hi_hat_times_sec = notes["start_sec"][np.isin(notes["pitch"], HI_HAT_KEYS)]
+    velocity_exponent = rng.uniform(1, 1.9)
+    for start_sec, velocity in notes[notes["pitch"] == drum][["start_sec", "velocity"]].tolist():
+        costs = np.abs(np.array([layer.dynamic for layer in layers]) - rng.normal(velocity / 127, 0.12))
+        gain = (velocity / 100) ** velocity_exponent * rng.lognormal(0, 0.1)
+        samples = gain * layers[int(costs.argmin())].samples
+        # A weak comb filter makes every stroke differ, as on a real drum.
+        delay = int(rng.integers(1, 40))
+        samples[delay:] += rng.uniform(-0.2, 0.2) * samples[:-delay]
+        later_times_sec = hi_hat_times_sec[hi_hat_times_sec > start_sec + 0.05]
+        if drum is DrumKey.OPEN_HI_HAT and len(later_times_sec):
+            samples = choke_cymbal(samples, later_times_sec.min() - start_sec)
+        add_at(output, samples, start_sec)
+
+
+def choke_cymbal(samples: FloatArray, time_sec: float) -> FloatArray:
+    start = int(time_sec * RENDER_SAMPLE_RATE)
+    tail = samples[start : start + len(CHOKE_GAINS)]
+    return np.concatenate([samples[:start], tail * CHOKE_GAINS[: len(tail)]])

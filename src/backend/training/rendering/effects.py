@@ -1,0 +1,109 @@
+"""Amplifiers, compressors, equalizers and rooms."""
+
+from functools import cache
+
+import numpy as np
+from numpy.typing import NDArray
+from scipy import fft, signal
+
+from scorelark.analysis.inference import FloatArray
+from training.data.bank import RENDER_SAMPLE_RATE
+from training.rendering.playback import CONTROL_HOP_SEC, CONTROL_HOP_SIZE, interpolate_samples, upsample_curve
+from training.rendering.randomness import Curve, Rng, draw_log_uniform, generate_curve
+
+EQUALIZER_FREQUENCIES_HZ = np.geomspace(20, RENDER_SAMPLE_RATE / 2, 768)
+ROOM_SEC = 1.2
+DISTORTION_PROBABILITIES = {"electric_guitar": 0.5, "bass_guitar": 0.2, "organ": 0.15, "electric_piano": 0.1}
+CHORUS_PROBABILITIES = {
+    "electric_guitar": 0.12,
+    "organ": 0.4,
+    "electric_piano": 0.25,
+    "synthesizer": 0.4,
+    "vocals": 0.1,
+}
+
+
+def measure_powers(samples: FloatArray) -> Curve:
+    """Return the mean square at each control point."""
+    padded = np.pad(samples, (0, -len(samples) % CONTROL_HOP_SIZE + CONTROL_HOP_SIZE))
+    return np.asarray(np.square(padded).reshape(-1, CONTROL_HOP_SIZE).mean(axis=1), np.float64)
+
+
+def normalize_active_level(samples: FloatArray) -> FloatArray:
+    """Scale `samples` to a root mean square of 1, ignoring rests."""
+    powers = measure_powers(samples)
+    return samples / np.float32(np.sqrt(powers[powers >= 0.05 * powers.mean()].mean()) + 1e-4)
+
+
+def apply_instrument_effects(rng: Rng, samples: FloatArray, instrument: str) -> FloatArray:
+    samples = normalize_active_level(samples)
+    if rng.random() < DISTORTION_PROBABILITIES.get(instrument, 0):
+        samples = apply_amplifier(rng, samples, max_drive=12 if instrument == "electric_guitar" else 2)
+    if rng.random() < CHORUS_PROBABILITIES.get(instrument, 0):
+        samples = apply_chorus(rng, samples)
+    if instrument in ("vocals", "bass_guitar", "drums") and rng.random() < 0.4:
+        samples = normalize_active_level(samples * compute_compressor_gains(rng, samples))
+    return samples
+
+
+def apply_amplifier(rng: Rng, samples: FloatArray, max_drive: float) -> FloatArray:
+    """Reduce the bass, clip asymmetrically, and filter as a loudspeaker cabinet does."""
+    bass = signal.lfilter([0.06], [1, -0.94], samples).astype(np.float32)
+    driven = draw_log_uniform(rng, 0.4, max_drive) * normalize_active_level(samples - rng.uniform(0, 0.9) * bass)
+    bias = rng.uniform(0, 0.4)
+    clipped = np.tanh(driven + bias) - np.tanh(bias)
+    cabinet = signal.butter(2, [40, rng.uniform(2200, 5500)], "bandpass", fs=RENDER_SAMPLE_RATE, output="sos")
+    return normalize_active_level(np.asarray(signal.sosfilt(cabinet, clipped), np.float32))
+
+
+def apply_chorus(rng: Rng, samples: FloatArray) -> FloatArray:
+    times_sec = np.arange(len(samples) // CONTROL_HOP_SIZE + 2) * CONTROL_HOP_SEC
+    angular_rate = 2 * np.pi * draw_log_uniform(rng, 0.4, 7)
+    delays_sec = rng.uniform(0.005, 0.02) + rng.uniform(0.002, 0.01) / angular_rate * np.sin(angular_rate * times_sec)
+    positions = upsample_curve(RENDER_SAMPLE_RATE * (times_sec - delays_sec))[: len(samples)]
+    return np.asarray(0.8 * samples + rng.uniform(0.3, 0.7) * interpolate_samples(samples, positions), np.float32)
+
+
+def compute_compressor_gains(rng: Rng, samples: FloatArray) -> FloatArray:
+    powers = measure_powers(samples)
+    smoothing = CONTROL_HOP_SEC / draw_log_uniform(rng, 0.015, 0.2)
+    envelope = signal.lfilter([smoothing], [1, smoothing - 1], powers)
+    threshold = draw_log_uniform(rng, 0.1, 1) * powers.mean() + 1e-9
+    return upsample_curve(np.maximum(envelope / threshold, 1) ** -rng.uniform(0.15, 0.42))[: len(samples)]
+
+
+@cache
+def count_band_bins(fft_size: int) -> NDArray[np.intp]:
+    """Return the number of FFT bins that each of `EQUALIZER_FREQUENCIES_HZ` controls."""
+    bands = np.searchsorted(EQUALIZER_FREQUENCIES_HZ[:-1], fft.rfftfreq(fft_size, 1 / RENDER_SAMPLE_RATE))
+    return np.bincount(bands, minlength=len(EQUALIZER_FREQUENCIES_HZ))
+
+
+def generate_equalizer(rng: Rng, deviation_db: float) -> Curve:
+    """Return a gain for each of `EQUALIZER_FREQUENCIES_HZ`."""
+    size = len(EQUALIZER_FREQUENCIES_HZ)
+    return 10 ** (deviation_db * (generate_curve(rng, size, 6) + 0.6 * generate_curve(rng, size, 28)) / 20)
+
+
+def generate_microphone(rng: Rng) -> Curve:
+    """Return an equalizer that sometimes lacks the bass, as on a phone, or the treble, as after a codec."""
+    gains = generate_equalizer(rng, 2.5)
+    if rng.random() < 0.25:
+        gains /= np.sqrt(1 + (draw_log_uniform(rng, 50, 250) / EQUALIZER_FREQUENCIES_HZ) ** 4)
+    if rng.random() < 0.2:
+        gains /= np.sqrt(1 + (EQUALIZER_FREQUENCIES_HZ / draw_log_uniform(rng, 1500, 8000)) ** 2)
+    if rng.random() < 0.2:
+        gains[rng.uniform(3500, 15_500) < EQUALIZER_FREQUENCIES_HZ] = 1e-3
+    return gains
+
+
+def generate_room_response(rng: Rng) -> FloatArray:
+    """Return early reflections and a tail whose treble decays first, with unit gain in the low and middle range."""
+    times_sec = np.arange(int(ROOM_SEC * RENDER_SAMPLE_RATE), dtype=np.float32) / RENDER_SAMPLE_RATE
+    decay = np.exp(-6.9 * times_sec / draw_log_uniform(rng, 0.2, 2.2))
+    noise = rng.standard_normal(len(times_sec), np.float32)
+    low_noise = np.convolve(noise, np.full(5, 0.2, np.float32), "same")
+    response = (low_noise + (noise - low_noise) * decay) * decay / np.linalg.norm(decay)
+    response[: rng.integers(60, 900)] = 0
+    response[rng.integers(40, 1500, 8)] += rng.normal(0, 0.2, 8)
+    return np.asarray(response, np.float32)
