@@ -13,14 +13,16 @@ from scorelark.notation.grouping import list_written_chords
 
 FINGER_COUNT = 4
 LAST_OPEN_POSITION = 2
+LEAD_POSITION = 6
 LAST_MIDDLE_POSITION = 9
+GUITAR_STRING_COUNT = 6
 UNCERTAIN_NOTE_CONFIDENCE = 0.6
 
 STRETCH_COST = 1.2
 """Per squared fret beyond the four that the fingers cover."""
 OPEN_STRING_COST = 0.6
 """For an open string while the hand is above the open position."""
-POSITION_COST = 0.004
+POSITION_COST = 0.02
 HIGH_POSITION_COST = 0.04
 SKIPPED_STRING_COST = 0.3
 EXTRA_FINGER_COST = 3.0
@@ -108,11 +110,17 @@ def compute_shape_costs(pitches: tuple[int, ...], fretboard: Fretboard) -> Float
     note_costs = np.where(
         frets == 0, OPEN_STRING_COST * (hand_positions > LAST_OPEN_POSITION), STRETCH_COST * stretches**2
     )
-    position_costs = POSITION_COST * hand_positions + HIGH_POSITION_COST * (hand_positions - LAST_MIDDLE_POSITION).clip(
-        0
-    )
+    position_costs = compute_position_costs(len(pitches), fretboard)
     grip_costs = np.array([compute_grip_cost(shape) for shape in shapes])
     return np.asarray(note_costs.sum(axis=1) + position_costs + grip_costs[:, None])
+
+
+def compute_position_costs(note_count: int, fretboard: Fretboard) -> FloatArray:
+    """Guitarists play single-note lines in the middle of the neck; chords and other instruments stay near the nut."""
+    is_lead_line = note_count == 1 and len(fretboard.tuning) >= GUITAR_STRING_COUNT
+    hand_positions = list_hand_positions(fretboard)
+    distances = np.abs(hand_positions - (LEAD_POSITION - fretboard.capo if is_lead_line else 1))
+    return np.asarray(POSITION_COST * distances + HIGH_POSITION_COST * (hand_positions - LAST_MIDDLE_POSITION).clip(0))
 
 
 def compute_grip_cost(shape: ChordShape) -> float:

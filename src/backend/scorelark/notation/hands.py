@@ -11,20 +11,23 @@ from scorelark.domain.viterbi import FloatArray, find_cheapest_path
 from scorelark.notation.grouping import list_performed_chords
 
 SPLIT_PITCHES = np.arange(39.5, 85)
-CENTRAL_SPLIT_PITCH = 58.5
+CENTRAL_SPLIT_PITCH = 56.5
 COMFORTABLE_SPAN_SEMITONES = 12
 MAX_SPAN_SEMITONES = 14
 MAX_HAND_NOTE_COUNT = 5
-CLEARANCE_SEMITONES = 3
+LEGATO_OVERLAP_SEC = 0.12
+MAX_HELD_CHORD_COUNT = 2
+"""When more earlier onsets still sound, the pedal or the strings sustain them, not the fingers."""
+CLEARANCE_SEMITONES = 2
 """The split prefers the gap between the hands: a note nearer to it than this adds to its cost."""
-REACH_SEMITONES = 16
+REACH_SEMITONES = 14
 """A note farther from the split than this draws the split towards it."""
 
-OFF_CENTER_COST = 0.03
-CROWDING_COST = 0.3
+OFF_CENTER_COST = 0.045
+CROWDING_COST = 0.2
 REACH_COST = 0.05
 SPAN_COST = 0.01
-STRETCH_COST = 1.5
+STRETCH_COST = 2.0
 UNPLAYABLE_COST = 6.0
 SPLIT_MOVE_COST = 0.3
 
@@ -32,13 +35,28 @@ SPLIT_MOVE_COST = 0.3
 def assign_hands(notes: Sequence[Note]) -> list[Note]:
     """Put each note on staff 1, the right hand, or on staff 2."""
     chords = list_performed_chords(notes)
-    state_costs = np.array([compute_split_costs(tuple(sorted(note.pitch_midi for note in chord))) for chord in chords])
+    state_costs = np.array([compute_split_costs(pitches) for pitches in list_depressed_keys(chords)])
     path = find_cheapest_path(state_costs, SPLIT_MOVE_COST * np.abs(SPLIT_PITCHES - SPLIT_PITCHES[:, None]))
     return [
         replace(note, staff=1 if note.pitch_midi > SPLIT_PITCHES[split_index] else 2)
         for chord, split_index in zip(chords, path, strict=True)
         for note in chord
     ]
+
+
+def list_depressed_keys(chords: list[list[Note]]) -> list[tuple[int, ...]]:
+    """Return for each chord its pitches and those that are still held, in ascending order."""
+    depressed_keys = []
+    held_chords: list[list[Note]] = []
+    for chord in chords:
+        release_sec = chord[0].start_sec + LEGATO_OVERLAP_SEC
+        held_chords = [
+            notes for held in held_chords if (notes := [note for note in held if note.end_sec > release_sec])
+        ]
+        fingered_chords = [*held_chords, chord] if len(held_chords) <= MAX_HELD_CHORD_COUNT else [chord]
+        depressed_keys.append(tuple(sorted({note.pitch_midi for notes in fingered_chords for note in notes})))
+        held_chords.append(chord)
+    return depressed_keys
 
 
 @lru_cache(maxsize=4096)

@@ -36,7 +36,7 @@ def notate_performance(performance: Performance, options: TranscriptionOptions) 
         beats=(),
         meter_changes=(),
         key_changes=(),
-        parts=order_and_name_parts(parts),
+        parts=order_and_name_parts(parts, options.mode),
         notes=tuple(notes),
         chords=build_unquantized_chords(performance),
         pedal_marks=tuple(mark for part in performed_parts for mark in build_unquantized_pedal_marks(part)),

@@ -9,12 +9,12 @@ from scorelark.domain.instruments import INSTRUMENTS
 from scorelark.domain.operations import DeleteNote, PutNote
 from scorelark.domain.pitch import get_pitch_class
 from scorelark.domain.revision import Note, Part, Revision
-from scorelark.notation.hands import CENTRAL_SPLIT_PITCH
 from scorelark.notation.measure_layout import replace_notes
 from scorelark.notation.note_placement import place_note
 from scorelark.notation.parts import get_part, get_pitch_range
 from scorelark.notation.spelling import choose_spelling
 
+MIDDLE_C_PITCH = 60
 NOTATABLE_PITCH_RANGE = INSTRUMENTS["piano"].pitch_range
 
 
@@ -81,7 +81,7 @@ def choose_staff(operation: PutNote, part: Part, previous_note: Note | None) -> 
         return operation.staff
     if previous_note is not None and previous_note.part_id == part.id:
         return previous_note.staff
-    return 1 if operation.pitch_midi > CENTRAL_SPLIT_PITCH else 2
+    return 1 if operation.pitch_midi >= MIDDLE_C_PITCH else 2
 
 
 def choose_edited_spelling(note: Note, operation: PutNote, revision: Revision) -> str:

@@ -65,7 +65,7 @@ def remove_part(revision: Revision, operation: RemovePart) -> Revision:
         raise EngineError(EngineErrorCode.INVALID_EDIT, f"partId={removed_part.id!r} is the only part")
     return replace(
         remove_pedal_marks(revision, removed_part.id),
-        parts=order_and_name_parts([part for part in revision.parts if part is not removed_part]),
+        parts=order_and_name_parts([part for part in revision.parts if part is not removed_part], revision.mode),
         notes=tuple(note for note in revision.notes if note.part_id != removed_part.id),
     )
 
@@ -85,6 +85,8 @@ def remove_pedal_marks(revision: Revision, part_id: str) -> Revision:
 
 
 def replace_part(revision: Revision, new_part: Part, part_notes: Sequence[Note]) -> Revision:
-    parts = order_and_name_parts([new_part if part.id == new_part.id else part for part in revision.parts])
+    parts = order_and_name_parts(
+        [new_part if part.id == new_part.id else part for part in revision.parts], revision.mode
+    )
     other_notes = [note for note in revision.notes if note.part_id != new_part.id]
     return replace_notes(replace(revision, parts=parts), [*other_notes, *part_notes])

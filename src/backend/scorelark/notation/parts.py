@@ -6,13 +6,14 @@ from dataclasses import replace
 
 from scorelark.domain.errors import EngineError, EngineErrorCode
 from scorelark.domain.fretboard import get_part_fretboard
-from scorelark.domain.instruments import INSTRUMENTS, Family, Instrument
+from scorelark.domain.instruments import INSTRUMENTS, Family, Instrument, Mode
 from scorelark.domain.ranges import fit_to_range
 from scorelark.domain.revision import Note, Part, Revision
 from scorelark.notation.fingering import assign_strings
 from scorelark.notation.hands import assign_hands
 
 RETUNABLE_CODES = frozenset({"acoustic_guitar", "electric_guitar", "bass_guitar"})
+MAX_CHAMBER_PART_COUNT = 6
 MIN_LOW_NOTE_COUNT = 3
 MIN_LOW_NOTE_FRACTION = 0.02
 
@@ -24,9 +25,19 @@ def get_part(revision: Revision, part_id: str) -> Part:
     raise EngineError(EngineErrorCode.INVALID_EDIT, f"partId={part_id!r} is not in revision={revision.number}")
 
 
-def order_and_name_parts(parts: Sequence[Part]) -> tuple[Part, ...]:
+def list_codes_in_score_order(parts: Sequence[Part]) -> list[str]:
+    """Return the catalogue's order; in chamber music, which has no rhythm section, keyboards come last."""
+    has_rhythm_section = any(INSTRUMENTS[part.instrument].family in (Family.BASS, Family.DRUMS) for part in parts)
+    if has_rhythm_section or len(parts) > MAX_CHAMBER_PART_COUNT:
+        return list(INSTRUMENTS)
+    return sorted(INSTRUMENTS, key=lambda code: INSTRUMENTS[code].family is Family.KEYS)
+
+
+def order_and_name_parts(parts: Sequence[Part], mode: Mode) -> tuple[Part, ...]:
     """Sort `parts` into score order, and number the players of one instrument in their given order."""
-    codes = list(INSTRUMENTS)
+    if mode is Mode.LEAD_SHEET and [part.instrument for part in parts] == ["vocals"]:
+        return (replace(parts[0], display_name="Melody"),)
+    codes = list_codes_in_score_order(parts)
     player_counts = Counter(part.instrument for part in parts)
     player_numbers: Counter[str] = Counter()
     named_parts = []

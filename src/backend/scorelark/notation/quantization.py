@@ -27,16 +27,16 @@ PRIOR_BEAT_COUNT = 8
 PRIOR_ONSET_COUNT = 10
 """The weight of the prior timing deviation and of a zero lag, in observed onsets."""
 TIMING_DEVIATION_SEC = 0.022
-TIMING_DEVIATION_BEATS = 0.025
+TIMING_DEVIATION_BEATS = 0.02
 DEVIATION_GAIN = 1.2
 """The timing deviation of a part, relative to its mean absolute timing error."""
 MIN_DEVIATION_SCALE = 0.6
-ERROR_CORRELATION = 0.5
+ERROR_CORRELATION = 0.3
 """The fraction of an onset's timing error that carries over to the next onset within a beat's distance."""
 DEGREES_OF_FREEDOM = 6
 """Timing errors follow Student's t-distribution, so one late note does not force a finer subdivision."""
-SYNCOPATION_COST = 0.8
-TUPLET_CHANGE_COST = 1.2
+SYNCOPATION_COST = 1.3
+TUPLET_CHANGE_COST = 1.0
 CHORD_MERGE_COST = 2.0
 NOTE_LOSS_COST = 7.0
 

@@ -109,9 +109,11 @@ def test_transposing_leaves_the_drums_alone():
 
 
 def test_a_capo_lowers_the_fret_numbers():
-    document = correct(BAND, operations.SetTuning(part_id="p2", tuning=BAND.parts[1].tuning, capo=2))
+    revision = build_revision({"acoustic_guitar": "F#2+C#3+F#3:4"})
 
-    assert list_string_frets(select_notes(document, part_id="p2")) == [(4, 0), (3, 0)]
+    document = correct(revision, operations.SetTuning(part_id="p1", tuning=revision.parts[0].tuning, capo=2))
+
+    assert list_string_frets(document.notes) == [(6, 0), (5, 2), (4, 2)]
 
 
 def test_a_part_that_becomes_a_guitar_gets_tab():

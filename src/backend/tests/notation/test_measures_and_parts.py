@@ -42,3 +42,9 @@ def test_a_phrase_below_the_range_moves_up_as_a_whole():
     revision = build_revision({"flute": "G3:1 A3 C4 E4"})
 
     assert [note.pitch_midi for note in revision.notes] == [67, 69, 72, 76]
+
+
+def test_the_piano_of_a_trio_is_below_the_strings():
+    revision = build_revision({"piano": "C4:4", "cello": "C3:4", "violin": "C5:4"})
+
+    assert [part.instrument for part in revision.parts] == ["violin", "cello", "piano"]
