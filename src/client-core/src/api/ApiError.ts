@@ -1,0 +1,44 @@
+import { z } from 'zod'
+import type { ServerErrorCode } from './types'
+
+export type ErrorCode = ServerErrorCode | 'NETWORK_ERROR' | 'FILE_MISSING'
+
+export const HTTP_UNAUTHORIZED = 401
+const HTTP_SERVER_ERROR = 500
+
+const errorBodySchema = z.object({ code: z.string(), message: z.string() })
+
+export class ApiError extends Error {
+  readonly code: ErrorCode
+  /** The HTTP status, or null when no response caused the error. */
+  readonly status: number | null
+
+  constructor(code: ErrorCode, message: string, status: number | null = null) {
+    super(message)
+    this.name = 'ApiError'
+    this.code = code
+    this.status = status
+  }
+}
+
+/** `body` is JSON text or its value. Any other body, such as a proxy's page, is a server error. */
+export function buildResponseError(status: number, body: unknown): ApiError {
+  try {
+    const { code, message } = errorBodySchema.parse(
+      typeof body === 'string' ? JSON.parse(body) : body
+    )
+    return new ApiError(code as ErrorCode, message, status)
+  } catch {
+    return new ApiError('INTERNAL_ERROR', `Response with status=${status} has no code`, status)
+  }
+}
+
+export function getErrorCode(error: unknown): ErrorCode {
+  return error instanceof ApiError ? error.code : 'INTERNAL_ERROR'
+}
+
+/** Whether the same request may succeed later: the network or the server failed. */
+export function isTransientError(error: unknown): boolean {
+  if (!(error instanceof ApiError)) return false
+  return error.code === 'NETWORK_ERROR' || (error.status ?? 0) >= HTTP_SERVER_ERROR
+}
