@@ -1,0 +1,66 @@
+"""8va and 8vb lines, over the passages of a keyboard or a guitar that lie far outside the staff."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import groupby
+
+from scorelark.domain.instruments import Clef, Family, Instrument
+from scorelark.domain.revision import Note
+from scorelark.exporters.layout.clefs import FOURTH_LEDGER_LINE_STEPS, tabulate_staff_positions
+
+# Positions are counted in steps from the middle line, outwards on the side of the octave line.
+FIRST_LEDGER_LINE_STEPS = 6
+MIN_INNER_NOTE_STEPS = 0
+"""A chord with a note further inwards would need ledger lines on the other side of the staff."""
+MIN_SINGLE_CHORD_STEPS = 15
+
+
+@dataclass(frozen=True, slots=True)
+class OctaveLine:
+    start_tick: int
+    end_tick: int
+    octave_shift: int
+    """1 for 8va, under which notes are printed an octave lower; -1 for 8vb."""
+
+    def covers_note(self, note: Note) -> bool:
+        return self.start_tick <= note.start_tick < self.end_tick
+
+
+def find_octave_lines(instrument: Instrument, staff_index: int, notes: Sequence[Note]) -> list[OctaveLine]:
+    """Return a line over each passage that stays outside the staff and reaches the fourth ledger line."""
+    if instrument.staff_count == 1 and instrument.family is not Family.GUITAR:
+        return []
+    clef = instrument.clefs[staff_index]
+    octave_shift = -1 if clef is Clef.BASS else 1
+    positions = [octave_shift * steps for steps in tabulate_staff_positions(clef, instrument.transposition_semitones)]
+    if all(positions[pitch] < FOURTH_LEDGER_LINE_STEPS for pitch in {note.pitch_midi for note in notes}):
+        return []
+
+    def is_outside_staff(cluster: list[Note]) -> bool:
+        steps = [positions[note.pitch_midi] for note in cluster]
+        return max(steps) >= FIRST_LEDGER_LINE_STEPS and min(steps) >= MIN_INNER_NOTE_STEPS
+
+    lines = []
+    for is_outside, clusters in groupby(group_overlapping_notes(notes), is_outside_staff):
+        passage = [note for cluster in clusters for note in cluster]
+        if is_outside and needs_octave_line(passage, positions):
+            lines.append(OctaveLine(passage[0].start_tick, max(note.end_tick for note in passage), octave_shift))
+    return lines
+
+
+def needs_octave_line(passage: Sequence[Note], positions: Sequence[int]) -> bool:
+    """One far note is quicker to read from its ledger lines, unless it is very far out."""
+    far_ticks = {note.start_tick for note in passage if positions[note.pitch_midi] >= FOURTH_LEDGER_LINE_STEPS}
+    return len(far_ticks) > 1 or any(positions[note.pitch_midi] >= MIN_SINGLE_CHORD_STEPS for note in passage)
+
+
+def group_overlapping_notes(notes: Sequence[Note]) -> list[list[Note]]:
+    """Group `notes` so that a line that starts or ends between two groups cuts through no note."""
+    clusters: list[list[Note]] = []
+    sounding_until_tick = 0
+    for note in notes:
+        if note.start_tick >= sounding_until_tick:
+            clusters.append([])
+        clusters[-1].append(note)
+        sounding_until_tick = max(sounding_until_tick, note.end_tick)
+    return clusters

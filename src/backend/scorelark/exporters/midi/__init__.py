@@ -1,0 +1,1 @@
+"""`Revision` to a Standard MIDI File."""
