@@ -1,0 +1,1 @@
+"""Store subscriptions and the monthly usage cap."""

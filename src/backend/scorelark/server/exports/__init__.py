@@ -1,0 +1,1 @@
+"""Export files, their MIDI previews and their delivery by mail."""

@@ -1,0 +1,1 @@
+"""The saved versions of a score, edits, and MusicXML chunks for the viewer."""

@@ -1,0 +1,40 @@
+"""Base classes and field types of the API's request and response bodies."""
+
+import re
+from typing import Annotated, Any
+
+from apiflask import FileSchema
+from pydantic import BaseModel, ConfigDict, Field
+from pydantic.alias_generators import to_camel
+
+SEPARATOR_PATTERN = re.compile(r"[\s\x00-\x1f\x7f-\x9f\ufeff\ufffe\uffff]+")
+BINARY_FILE = FileSchema(type="string", format="binary")
+
+IdempotencyKey = Annotated[
+    str, Field(pattern=r"^[!-~]{1,100}$", description="A repeated request with the same key returns the first result.")
+]
+
+
+class ApiModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        allow_inf_nan=False,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+class ResponseModel(ApiModel):
+    model_config = ConfigDict(from_attributes=True)
+
+    @classmethod
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:
+        """Describe the output. APIFlask asks for the input schema, in which a field with a default is optional."""
+        kwargs["mode"] = "serialization"
+        return super().model_json_schema(*args, **kwargs)
+
+
+def normalize_line(value: object) -> object:
+    """Trim a string, and replace each run of white space and control characters in it by one space."""
+    return SEPARATOR_PATTERN.sub(" ", value).strip() if isinstance(value, str) else value

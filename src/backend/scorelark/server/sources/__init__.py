@@ -1,0 +1,1 @@
+"""The audio that a transcription starts from: uploads, recordings and video links."""

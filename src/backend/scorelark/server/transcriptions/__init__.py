@@ -1,0 +1,1 @@
+"""The songbook, and the job that turns a source into a score."""
