@@ -1,0 +1,14 @@
+"""The development entry point: `app` for gunicorn and `celery` for the workers."""
+
+from structlog.dev import ConsoleRenderer, plain_traceback
+
+from dev.app import create_dev_app
+from dev.processes import StackLayout
+from dev.settings import build_dev_settings
+from scorelark.server.logs import configure_logging
+
+settings = build_dev_settings(StackLayout())
+renderer = ConsoleRenderer(colors=False, pad_event_to=0, exception_formatter=plain_traceback, sort_keys=False)
+configure_logging(settings.log_level, renderer)
+app = create_dev_app(settings)
+celery = app.extensions["celery"]
