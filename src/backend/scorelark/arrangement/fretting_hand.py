@@ -38,5 +38,6 @@ def is_playable(shape: ChordShape) -> bool:
     barre = find_barre(shape)
     if barre is None:
         return True
-    blocks_open_string = any(position.fret == 0 and position.string < barre.last_string for position in shape)
+    last_fretted_string = max(position.string for position in shape if position.fret)
+    blocks_open_string = any(position.fret == 0 and position.string < last_fretted_string for position in shape)
     return not blocks_open_string and sum(position.fret > barre.fret for position in shape) < FINGER_COUNT

@@ -97,7 +97,7 @@ def list_chord_tones(
 def compute_shape_cost(shape: ChordShape) -> float:
     frets = [position.fret for position in shape]
     is_bass_stretched = frets[1] > 0 and frets[0] - frets[1] >= 2 and 0 in frets
-    stretch_count = (compute_fret_span(shape) >= 3) + is_bass_stretched
+    stretch_count = (compute_fret_span(shape) >= 3) * (1 + (0 in frets)) + is_bass_stretched
     fretted_count = len(frets) - frets.count(0)
     return (
         max(frets) + FRETTED_NOTE_COST * fretted_count - MUTED_STRING_COST * len(frets) + STRETCH_COST * stretch_count

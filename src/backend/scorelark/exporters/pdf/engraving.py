@@ -8,7 +8,11 @@ from scorelark.exporters.layout.page import PAGE_MARGIN_MM, PageLayout
 
 UNITS_PER_MM = 10
 HALF_SPACES_PER_STAFF = 8
-TEXT_STYLE = 'text { font-family: "Libertinus Serif"; } g.tabGrp text { font-weight: bold; }'
+TEXT_STYLE = """
+    text { font-family: "Libertinus Serif"; }
+    g.tabGrp text { font-weight: bold; }
+    g.harm tspan[font-family="Leipzig"] { baseline-shift: 15%; }
+"""
 HOUSE_STYLE = {
     "font": "Leland",
     "fontFallback": "Leipzig",
@@ -20,7 +24,7 @@ HOUSE_STYLE = {
     "spacingBracketGroup": 10,
     "spacingBraceGroup": 12,
     "harmDist": 3,
-    "lyricSize": 5.4,
+    "lyricSize": 5.1,
     "octaveAlternativeSymbols": True,
     "useBraceGlyph": True,
     "condense": "none",

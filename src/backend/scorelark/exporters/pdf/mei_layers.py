@@ -26,6 +26,7 @@ NOTEHEAD_ATTRIBUTES = {
     "diamond": {"head.shape": "diamond"},
     "triangle": {"glyph.auth": "smufl", "glyph.name": "noteheadTriangleUpBlack"},
 }
+TIED_FRET_COLOR = "#999999"
 BOTTOM_LINE_POSITION = WrittenPitch("E", 4)
 
 
@@ -96,7 +97,7 @@ def add_rest(parent: Element, event: Event, *, is_hidden: bool) -> None:
 
 
 def add_tab_event(parent: Element, staff: WrittenStaff, event: Event, *, shows_rhythm: bool) -> None:
-    """Add fret numbers. A tied note is not plucked again, so it has a number only where a slide or a slur starts."""
+    """Add fret numbers. A tied note is not plucked again, so its number is grey, or absent if nothing attaches to it."""
     if not event.noteheads:
         add_rest(parent, event, is_hidden=event.is_hidden or event.is_measure_rest or not shows_rhythm)
         return
@@ -105,9 +106,11 @@ def add_tab_event(parent: Element, staff: WrittenStaff, event: Event, *, shows_r
         add_element(group, "tabDurSym")
     for notehead in event.noteheads:
         position = notehead.note.string_fret
-        if position and (not notehead.stops_tie or notehead.marks.outgoing_link):
+        if position and (shows_rhythm or not notehead.stops_tie or notehead.marks.outgoing_link):
             note = add_element(group, "note", attributes={"tab.course": position.string, "tab.fret": position.fret})
             note.set(XML_ID, staff.format_id(notehead.id))
+            if notehead.stops_tie:
+                note.set("color", TIED_FRET_COLOR)
 
 
 def add_notes(

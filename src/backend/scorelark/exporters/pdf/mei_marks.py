@@ -16,6 +16,7 @@ METRONOME_NOTE_GLYPHS = {2: "\ueca3", 4: "\ueca5", 8: "\ueca7"}
 METRONOME_DOT_GLYPH = "\uecb7"
 PEDAL_RELEASE_ADVANCE_TICKS = 50
 """A release is drawn just before its tick, so that the line does not reach under the next note."""
+PADDED_ACCIDENTALS = {ord(sign): f"\N{HAIR SPACE}{sign}\N{HAIR SPACE}" for sign in "♭♯"}
 BEND_LABEL = "↑ full"
 
 
@@ -29,7 +30,9 @@ def add_tempo_mark(parent: Element, tempo_mark: TempoMark) -> None:
     beat_value = NOTE_VALUES[tempo_mark.beat_ticks]
     glyphs = METRONOME_NOTE_GLYPHS[beat_value.denominator] + METRONOME_DOT_GLYPH * beat_value.is_dotted
     feel = "Swing\u00a0\u00a0" if tempo_mark.is_swing else None
-    tempo = add_element(parent, "tempo", feel, {"staff": 1, "tstamp": 1, "place": "above"})
+    # Verovio stacks a <tempo> under the chord symbols, and only a rehearsal mark above them.
+    rehearsal_mark = add_element(parent, "reh", attributes={"staff": 1, "tstamp": 0})
+    tempo = add_element(rehearsal_mark, "rend", feel, {"halign": "left", "fontweight": "bold"})
     add_element(
         tempo, "rend", glyphs, {"glyph.auth": "smufl", "fontsize": "75%"}
     ).tail = f"\u00a0= {tempo_mark.beats_per_minute}"
@@ -38,7 +41,8 @@ def add_tempo_mark(parent: Element, tempo_mark: TempoMark) -> None:
 def add_chord_symbols(parent: Element, measure: Measure, staff: WrittenStaff) -> None:
     for chord in measure.chords:
         timestamp = format_timestamp(measure, chord.offset)
-        add_element(parent, "harm", format_accidentals(chord.symbol), {"staff": staff.number, "tstamp": timestamp})
+        text = format_accidentals(chord.symbol).translate(PADDED_ACCIDENTALS)
+        add_element(parent, "harm", text, {"staff": staff.number, "tstamp": timestamp})
 
 
 def add_pedal_signs(parent: Element, measure: Measure, staff: WrittenStaff) -> None:

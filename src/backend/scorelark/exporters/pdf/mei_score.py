@@ -143,9 +143,8 @@ def add_signature_changes(section: Element, score: ScoreLayout, staves_by_part_i
 
 def add_measure(section: Element, score: ScoreLayout, staves_by_part_id: StavesByPartId, index: int) -> None:
     top_measure = score.parts[0].measures[index]
-    element = add_element(
-        section, "measure", None, {"n": top_measure.span.number, "right": BARLINES[top_measure.barline]}
-    )
+    barline = score.parts[0].measures[get_next_index(top_measure) - 1].barline
+    element = add_element(section, "measure", None, {"n": top_measure.span.number, "right": BARLINES[barline]})
     if top_measure.is_pickup:
         element.set("metcon", "false")
     chord_part = find_chord_part(score)

@@ -76,6 +76,7 @@
 
 #draw-title-block()
 #pad-sides(align(center, score.diagrams.map(draw-diagram).join()))
+#v(3mm)
 #for svg in score.systems {
   block(width: 100%, above: min-system-gap, breakable: false, align(center, draw-system(svg)))
   v(1fr)
