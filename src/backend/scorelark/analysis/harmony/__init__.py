@@ -1,0 +1,1 @@
+"""Key and chord symbols, estimated from transcribed notes on a beat grid."""

@@ -1,0 +1,28 @@
+"""Names of chord roots and slash basses in a key."""
+
+from scorelark.domain.chord_symbols import QUALITY_INTERVALS, ChordSymbol, transpose_chord_symbol
+from scorelark.domain.pitch import Key, convert_fifths_to_name, find_nearest_fifths
+
+FIFTHS_BY_INTERVAL = {0: 0, 2: 2, 3: -3, 4: 4, 5: -1, 6: -6, 7: 1, 8: 8, 9: -9, 10: -2, 11: 5}
+"""The position of each chord tone on the line of fifths, relative to the root."""
+
+KEY_CENTER_FIFTHS = {"major": 2.1, "minor": 3.6}
+"""The middle of a key's usual notes on the line of fifths, relative to its signature."""
+
+
+def spell_chord(root: int, quality: str, bass: int, key: Key) -> str:
+    """Return the symbol whose tones are nearest to `key` on the line of fifths. `bass` is a chord tone."""
+    tone_fifths = [FIFTHS_BY_INTERVAL[interval] for interval in QUALITY_INTERVALS[quality]]
+    center_fifths = key.fifths + KEY_CENTER_FIFTHS[key.mode] - sum(tone_fifths[:3]) / 3
+    root_fifths = simplify_fifths(find_nearest_fifths(root, center_fifths), key)
+    bass_fifths = root_fifths + FIFTHS_BY_INTERVAL[(bass - root) % 12]
+    bass_name = None if bass == root else convert_fifths_to_name(bass_fifths)
+    # Transposition by a unison respells a double accidental in the bass.
+    return transpose_chord_symbol(str(ChordSymbol(convert_fifths_to_name(root_fifths), quality, bass_name)), 0)
+
+
+def simplify_fifths(fifths: int, key: Key) -> int:
+    """Respell Cb, Fb, E#, B# and double accidentals, unless the key signature has that note."""
+    is_in_signature = key.fifths - 1 <= fifths <= key.fifths + 5
+    is_common_name = -6 <= fifths <= 10
+    return fifths if is_in_signature or is_common_name else find_nearest_fifths(7 * fifths, 2)

@@ -1,0 +1,1 @@
+"""Beats, measures and swing, estimated from transcribed notes."""

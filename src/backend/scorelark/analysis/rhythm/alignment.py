@@ -1,0 +1,36 @@
+"""Refinement of beat times, from the frames of the search to the onsets that carry the beats."""
+
+import numpy as np
+from scipy.ndimage import maximum_filter1d
+from scipy.signal import savgol_filter
+
+from scorelark.analysis.rhythm.note_array import RealArray
+
+SEARCH_RADIUS_BEATS = 0.1
+CHORD_RADIUS_SEC = 0.035
+SMOOTHING_BEAT_COUNT = 13
+MAX_STEADY_DEVIATION_BEATS = 0.15
+
+
+def align_to_onsets(beat_times_sec: RealArray, onsets_sec: RealArray) -> RealArray:
+    """Move each beat to the median onset of the nearest chord within `SEARCH_RADIUS_BEATS`. Onsets are sorted."""
+    periods_sec = np.diff(beat_times_sec)
+    radii_sec = SEARCH_RADIUS_BEATS * np.minimum(np.append(periods_sec, np.inf), np.append(np.inf, periods_sec))
+    first_indices, last_indices = np.searchsorted(onsets_sec, [beat_times_sec - radii_sec, beat_times_sec + radii_sec])
+    aligned_times_sec = beat_times_sec.copy()
+    for beat in np.flatnonzero(first_indices < last_indices):
+        candidates_sec = onsets_sec[first_indices[beat] : last_indices[beat]]
+        nearest_sec = candidates_sec[abs(candidates_sec - beat_times_sec[beat]).argmin()]
+        aligned_times_sec[beat] = np.median(candidates_sec[abs(candidates_sec - nearest_sec) < CHORD_RADIUS_SEC])
+    return aligned_times_sec
+
+
+def smooth_steady_beats(beat_times_sec: RealArray) -> RealArray:
+    """Remove the players' timing noise from a steady pulse, except around pauses and sudden changes of tempo."""
+    window_length = min(SMOOTHING_BEAT_COUNT, len(beat_times_sec) - 1 + len(beat_times_sec) % 2)
+    if window_length < 5:
+        return beat_times_sec
+    smoothed_times_sec = savgol_filter(beat_times_sec, window_length, polyorder=2)
+    deviations = abs(smoothed_times_sec - beat_times_sec) / np.gradient(beat_times_sec)
+    is_steady = maximum_filter1d(deviations, window_length) < MAX_STEADY_DEVIATION_BEATS
+    return np.where(is_steady, smoothed_times_sec, beat_times_sec)

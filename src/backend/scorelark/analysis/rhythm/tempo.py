@@ -1,0 +1,77 @@
+"""The first pass: the metrical level and its slowly varying tempo, as a map to a time axis of constant tempo."""
+
+from dataclasses import dataclass
+
+import numpy as np
+from scipy.ndimage import gaussian_filter1d, maximum_filter1d, shift
+
+from scorelark.analysis.rhythm import labels
+from scorelark.analysis.rhythm.activations import compute_beat_activations, find_onset_frames
+from scorelark.analysis.rhythm.features import FRAME_RATE
+from scorelark.analysis.rhythm.note_array import NoteArray, RealArray
+from scorelark.analysis.rhythm.viterbi import find_best_path
+from scorelark.domain.meter import TimeSignature
+
+NORMALIZED_PERIOD_SEC = labels.NORMALIZED_PERIOD_FRAMES / FRAME_RATE
+LOG_PERIODS = np.log(labels.PERIODS_SEC)
+BINS_PER_OCTAVE = round(np.log(2) / (LOG_PERIODS[1] - LOG_PERIODS[0]))
+
+STEPS_PER_BLOCK = 25
+BLOCK_SEC = STEPS_PER_BLOCK * labels.FRAMES_PER_STEP / FRAME_RATE
+MAX_BIN_DEVIATION = 5
+"""The tempo stays within a factor of 1.5 of the main tempo, so a piece keeps one metrical level."""
+OTHER_LEVEL_WEIGHT = 0.5
+PROBABILITY_FLOOR = 0.01
+TEMPO_CHANGE_PENALTY, PENALTY_PER_BIN = 3, 1
+REFINEMENT_RADIUS_BINS = 2
+
+
+@dataclass(frozen=True)
+class TempoNormalization:
+    """A piecewise linear map after which a beat lasts about `NORMALIZED_PERIOD_SEC`."""
+
+    performed_times_sec: RealArray
+    normalized_times_sec: RealArray
+
+    @property
+    def time_scale(self) -> float:
+        return float(self.normalized_times_sec[-1] / self.performed_times_sec[-1])
+
+
+def build_normalization(block_periods_sec: RealArray) -> TempoNormalization:
+    normalized_times_sec = np.append(0, np.cumsum(BLOCK_SEC * NORMALIZED_PERIOD_SEC / block_periods_sec))
+    return TempoNormalization(BLOCK_SEC * np.arange(len(normalized_times_sec)), normalized_times_sec)
+
+
+def estimate_block_periods(notes: NoteArray, time_signature: TimeSignature | None) -> RealArray:
+    """Return the beat period in each `BLOCK_SEC` of notes in seconds."""
+    probabilities = compute_period_probabilities(notes, time_signature)
+    smoothed = gaussian_filter1d(probabilities, 1, axis=1, mode="constant")
+    main_bin = smoothed.sum(axis=0).argmax()
+    # A passage that sounds like half or double time is evidence for the same tempo.
+    other_levels = sum(shift(smoothed, (0, octaves * BINS_PER_OCTAVE), order=0) for octaves in (-1, 1))
+    scores = np.log(smoothed + OTHER_LEVEL_WEIGHT * other_levels + PROBABILITY_FLOOR)
+    bins = np.arange(len(LOG_PERIODS))
+    scores[:, abs(bins - main_bin) > MAX_BIN_DEVIATION] = -np.inf
+    distances = abs(bins - bins[:, None])
+    transition_scores = -TEMPO_CHANGE_PENALTY * (distances > 0.0) - PENALTY_PER_BIN * distances
+    path = find_best_path(scores, lambda _: transition_scores)
+    periods_sec = np.zeros(len(path))
+    for period_bin in np.unique(path):
+        weights = smoothed[path == period_bin].sum(axis=0) + 1e-9
+        weights[abs(bins - period_bin) > REFINEMENT_RADIUS_BINS] = 0
+        periods_sec[path == period_bin] = np.exp(np.average(LOG_PERIODS, weights=weights**2))
+    return periods_sec
+
+
+def compute_period_probabilities(notes: NoteArray, time_signature: TimeSignature | None) -> RealArray:
+    """Return shape (block, period), given the meter if it is known. Blocks without onsets are zero."""
+    joint_probabilities = compute_beat_activations(notes, time_scale=None).tempo
+    if time_signature is None:
+        probabilities = joint_probabilities.sum(axis=1)
+    else:
+        probabilities = joint_probabilities[:, labels.find_meter_index(time_signature)]
+    has_onset = np.zeros(len(probabilities))
+    has_onset[find_onset_frames(notes) // labels.FRAMES_PER_STEP] = 1
+    weights = maximum_filter1d(has_onset, STEPS_PER_BLOCK) / (probabilities.sum(axis=1) + 1e-20) / STEPS_PER_BLOCK
+    return np.add.reduceat(probabilities * weights[:, None], np.arange(0, len(weights), STEPS_PER_BLOCK))
