@@ -1,0 +1,1 @@
+"""Training of the beat and harmony networks on simulated performances of symbolic music."""

@@ -1,0 +1,1 @@
+"""Generated popular music: the syncopated accompaniments and solos that the MIDI corpora lack."""
