@@ -42,11 +42,11 @@ def orthogonalize_matrix(matrix: Tensor) -> Tensor:
 
 
 def create_optimizers(model: nn.Module, learning_rate: float) -> list[torch.optim.Optimizer]:
-    """Give Muon each matrix that is named `weight`, except in modules with `head` in their name."""
+    """Give Muon each matrix with `weight` in its name, except in modules with `head` in their name."""
     matrices: list[Tensor] = []
     others: list[Tensor] = []
     for name, parameter in model.named_parameters():
-        is_hidden_matrix = parameter.ndim > 1 and parameter.shape[1] > 1 and name.endswith("weight")
+        is_hidden_matrix = parameter.ndim > 1 and parameter.shape[1] > 1 and "weight" in name
         (matrices if is_hidden_matrix and "head" not in name else others).append(parameter)
     adam = torch.optim.AdamW(others, ADAM_LEARNING_RATE_RATIO * learning_rate, betas=(0.9, 0.98), fused=True)
     return [Muon(matrices, learning_rate), adam]

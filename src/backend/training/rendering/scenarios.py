@@ -35,6 +35,7 @@ RARE_WINDS: Weights = {"piccolo": 0.4, "recorder": 0.5, "english_horn": 0.4, "ba
 BRASS: Weights = {"trumpet": 2.5, "french_horn": 1.5, "trombone": 1.8, "tuba": 1.5}
 MELODIC = STRINGS | WOODWINDS | RARE_WINDS | BRASS
 FRETTED: Weights = {"acoustic_guitar": 11, "electric_guitar": 5, "ukulele": 0.7, "mandolin": 0.5, "banjo": 0.5}
+BASSES: Weights = {"bass_guitar": 7, "double_bass": 1}
 BAND_GUITARS = FRETTED | {"electric_guitar": 20}
 KEYBOARDS: Weights = dict.fromkeys(
     ("electric_piano", "organ", "accordion", "harp", "vibraphone", "synthesizer", "string_ensemble"), 1
@@ -115,9 +116,9 @@ def arrange_band(rng: Rng, bank: Bank, duration_sec: float) -> Excerpt:
     tracks = sorted(get_pitched_parts(excerpt), key=lambda part: part.notes["pitch"].mean())
     harmony = merge_notes(tracks)
     parts = []
-    if tracks[0].notes["pitch"].mean() <= MAX_MEAN_BASS_PITCH:
-        parts.append(Part(choose_key(rng, {"bass_guitar": 7, "double_bass": 1}), tracks.pop(0).notes))
-    tracks = [track for track in tracks if track.instrument not in ("bass_guitar", "double_bass")]
+    if tracks[0].instrument in BASSES or tracks[0].notes["pitch"].mean() <= MAX_MEAN_BASS_PITCH:
+        parts.append(Part(choose_key(rng, BASSES), tracks.pop(0).notes))
+    tracks = [track for track in tracks if track.instrument not in BASSES]
     if tracks:
         melody = tracks.pop(int(np.argmax([measure_melody_likeness(track.notes) for track in tracks])))
         instruments = {"vocals": 1.0} if rng.random() < 0.65 else MELODIC | {"electric_guitar": 10, "synthesizer": 4}
@@ -136,7 +137,7 @@ def arrange_band(rng: Rng, bank: Bank, duration_sec: float) -> Excerpt:
         drum_tracks = [part for part in excerpt.parts if part.instrument == "drums"]
         written_notes = merge_notes(drum_tracks) if drum_tracks and rng.random() < 0.4 else None
         parts.append(generate_drum_part(rng, bank, excerpt.grid, written_notes))
-    return Excerpt(excerpt.grid, tuple(parts or [Part("bass_guitar", harmony)]))
+    return Excerpt(excerpt.grid, tuple(parts))
 
 
 def reduce_for_keyboard(rng: Rng, parts: Sequence[Part]) -> Notes:

@@ -1,0 +1,44 @@
+"""The command that trains the drum network."""
+
+from pathlib import Path
+from typing import Any
+
+import click
+import torch
+from torch import Tensor
+from torch.nn import functional
+
+from scorelark.analysis.drums.classes import DrumClass
+from training.drums.examples import DrumBatch, generate_batches
+from training.drums.model import DrumNetwork
+from training.loop import TrainingSettings, add_training_options, train_network
+
+CLASS_WEIGHTS = {
+    DrumClass.KICK: 1.5,
+    DrumClass.SNARE: 1.5,
+    DrumClass.CLOSED_HI_HAT: 1.5,
+    DrumClass.OPEN_HI_HAT: 2,
+    DrumClass.TOM: 2.5,
+    DrumClass.RIDE: 2,
+    DrumClass.CRASH: 4,
+}
+POSITIVE_WEIGHT = 1.5
+
+
+def compute_losses(model: DrumNetwork, batch: DrumBatch) -> dict[str, Tensor]:
+    losses = functional.binary_cross_entropy_with_logits(
+        model(batch.features), batch.onsets, pos_weight=torch.tensor(POSITIVE_WEIGHT), reduction="none"
+    ).mean((0, 1))
+    return {drum_class.name.lower(): weight * losses[drum_class] for drum_class, weight in CLASS_WEIGHTS.items()}
+
+
+@click.command()
+@click.argument("data_directory", type=click.Path(exists=True, file_okay=False, path_type=Path))
+@add_training_options
+def train_drums(data_directory: Path, **options: Any) -> None:
+    """Train on audio rendered from DATA_DIRECTORY."""
+    train_network(DrumNetwork(), generate_batches(data_directory), compute_losses, TrainingSettings(**options))
+
+
+if __name__ == "__main__":
+    train_drums()
