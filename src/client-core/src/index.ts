@@ -28,8 +28,10 @@ export type * from './features/billing/BillingService'
 export * from './features/billing/hooks'
 
 export * from './features/exports/api/createExport'
+export * from './features/exports/api/getCurrentParts'
 export * from './features/exports/api/mailExport'
 export * from './features/exports/api/renderMidiPreview'
+export * from './features/exports/hooks/useExportForm'
 export * from './features/exports/utils/exportRules'
 
 export * from './features/instruments/api/listInstruments'
@@ -59,7 +61,7 @@ export {
   type ProcessingJob,
 } from './features/transcriptions/utils/processingJob'
 export { MAX_CAPO, MAX_PLAYER_COUNT } from './features/transcriptions/utils/settings'
-export type { SongbookEntry } from './features/transcriptions/utils/songbookEntries'
+export type { SongbookEntry, SongbookFilter } from './features/transcriptions/utils/songbookEntries'
 export * from './features/transcriptions/utils/status'
 export * from './features/transcriptions/utils/titles'
 

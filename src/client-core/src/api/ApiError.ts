@@ -3,6 +3,7 @@ import type { ServerErrorCode } from './types'
 
 export type ErrorCode = ServerErrorCode | 'NETWORK_ERROR' | 'FILE_MISSING'
 
+export const HTTP_OK = 200
 export const HTTP_UNAUTHORIZED = 401
 const HTTP_SERVER_ERROR = 500
 
@@ -31,6 +32,10 @@ export function buildResponseError(status: number, body: unknown): ApiError {
   } catch {
     return new ApiError('INTERNAL_ERROR', `Response with status=${status} has no code`, status)
   }
+}
+
+export function throwNetworkError(error: unknown): never {
+  throw new ApiError('NETWORK_ERROR', String(error))
 }
 
 export function getErrorCode(error: unknown): ErrorCode {

@@ -1,7 +1,7 @@
 import axios, { type AxiosAdapter, type AxiosInstance } from 'axios'
 import type { Authorizer } from '../session/authorizer'
 import { buildBearerHeaders } from '../session/credentials'
-import { ApiError, buildResponseError, HTTP_UNAUTHORIZED } from './ApiError'
+import { buildResponseError, HTTP_UNAUTHORIZED, throwNetworkError } from './ApiError'
 
 export const APP_VERSION_HEADER = 'X-App-Version'
 
@@ -24,10 +24,11 @@ function createInstance({ apiUrl, appVersion, httpAdapter }: HttpSettings) {
   })
 }
 
-function throwApiError(error: unknown): never {
+async function throwApiError(error: unknown): Promise<never> {
   if (!axios.isAxiosError(error) || error.code === 'ERR_CANCELED') throw error
-  if (!error.response) throw new ApiError('NETWORK_ERROR', error.message)
-  throw buildResponseError(error.response.status, error.response.data)
+  if (!error.response) throwNetworkError(error)
+  const { status, data, config } = error.response
+  throw buildResponseError(status, config.responseType === 'blob' ? await data.text() : data)
 }
 
 /** A client that sends no access token. Its requests reject with `ApiError`. */

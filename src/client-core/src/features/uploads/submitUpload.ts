@@ -1,13 +1,17 @@
 import type { AxiosInstance } from 'axios'
-import { ApiError, buildResponseError, getErrorCode } from '../../api/ApiError'
+import {
+  ApiError,
+  buildResponseError,
+  getErrorCode,
+  HTTP_OK,
+  throwNetworkError,
+} from '../../api/ApiError'
 import type { Schemas, Source, Transcription } from '../../api/types'
 import type { SendAuthorized } from '../../session/authorizer'
 import { BYTES_PER_MEGABYTE } from '../../utils/format'
 import type { FileSource, UploadAttempt, UploadSource, UploadTransport } from './types'
 
 export const CHUNK_SIZE_BYTES = BYTES_PER_MEGABYTE
-
-const HTTP_OK = 200
 
 interface UploadContext {
   api: AxiosInstance
@@ -76,10 +80,6 @@ async function sendFile(
     source = await sendNextChunk(context, attempt, file, source)
     attempt.reportProgress(source.receivedBytes)
   }
-}
-
-function throwNetworkError(error: unknown): never {
-  throw new ApiError('NETWORK_ERROR', String(error))
 }
 
 async function sendNextChunk(

@@ -10,11 +10,9 @@ const email = z
   .toLowerCase()
   .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, { error: () => t('validation.email') })
 
-const anyPassword = z
-  .string()
-  .max(MAX_PASSWORD_LENGTH, {
-    error: () => t('validation.tooLong', { count: MAX_PASSWORD_LENGTH }),
-  })
+const anyPassword = z.string().max(MAX_PASSWORD_LENGTH, {
+  error: () => t('validation.tooLong', { count: MAX_PASSWORD_LENGTH }),
+})
 const currentPassword = anyPassword.min(1, { error: () => t('validation.passwordRequired') })
 const newPassword = anyPassword.min(MIN_PASSWORD_LENGTH, {
   error: () => t('validation.passwordTooShort', { count: MIN_PASSWORD_LENGTH }),
