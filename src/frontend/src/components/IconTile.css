@@ -1,0 +1,6 @@
+.icon-tile {
+  display: grid;
+  flex: none;
+  place-items: center;
+  border-radius: 22%;
+}

@@ -1,0 +1,8 @@
+/** An action that has both a keyboard shortcut and a button. */
+export interface Command {
+  label: string
+  /** Key combinations in the syntax of tinykeys. The user is shown the first. */
+  keys: string[]
+  isDisabled?: boolean
+  run: () => void
+}

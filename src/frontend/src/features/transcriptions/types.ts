@@ -1,0 +1,6 @@
+import type { Transcription } from '@scorelark/client-core'
+
+export interface TranscriptionDialogProps {
+  transcription: Transcription
+  onClose: () => void
+}
