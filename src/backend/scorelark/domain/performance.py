@@ -15,6 +15,8 @@ class PerformedNote:
     """Time until the key release. The sustain pedal does not extend it."""
     velocity: int = 80
     confidence: float = 1.0
+    voice: int = 1
+    """The written voice in an arrangement. In other modes, notation derives it from the timing."""
 
     @property
     def end_sec(self) -> float:

@@ -89,6 +89,7 @@ def build_unquantized_notes(part: PerformedPart) -> list[Note]:
             duration_sec=round(max(MIN_DURATION_SEC, float(note.duration_sec)), 3),
             velocity=int(note.velocity),
             confidence=round(float(note.confidence), 3),
+            voice=note.voice,
             start_tick=0,
             duration_ticks=0,
             spelling="",

@@ -45,7 +45,8 @@ def set_instrument(revision: Revision, operation: SetInstrument) -> Revision:
         is_multi_voice(old_instrument),
     ):
         return replace_part(revision, part, fit_pitches(part, [replace(note, technique=None) for note in notes]))
-    return replace_part(revision, part, notate_part_rhythm(part, fit_to_instrument(part, notes), revision))
+    notes = fit_to_instrument(part, [replace(note, voice=1) for note in notes])
+    return replace_part(revision, part, notate_part_rhythm(part, notes, revision))
 
 
 def merge_parts(revision: Revision, operation: MergeParts) -> Revision:

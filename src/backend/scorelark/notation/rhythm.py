@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from scorelark.domain.fretboard import get_part_fretboard
-from scorelark.domain.instruments import INSTRUMENTS
+from scorelark.domain.instruments import INSTRUMENTS, Mode
 from scorelark.domain.performance import BeatGrid
 from scorelark.domain.revision import Note, Part, Revision
 from scorelark.notation.drums import notate_drum_hits
@@ -38,7 +38,10 @@ def notate_part_rhythm(part: Part, notes: Sequence[Note], revision: Revision) ->
     notes = [note for chord in list_written_chords(notes) for note in limit_chord(chord, max_polyphony)]
     if instrument.is_drums:
         return notate_drum_hits(notes, get_beat_ticks(revision))
-    notes = assign_voices(notes, revision) if is_multi_voice(instrument) else [replace(note, voice=1) for note in notes]
+    if not is_multi_voice(instrument):
+        notes = [replace(note, voice=1) for note in notes]
+    elif revision.mode is not Mode.ARRANGEMENT:  # An arrangement comes with its voices.
+        notes = assign_voices(notes, revision)
     notes = assign_durations(notes, revision)
     return assign_strings(notes, get_part_fretboard(part)) if part.has_tab else notes
 

@@ -23,7 +23,7 @@ SCALE_OFFSETS = {"major": range(-1, 6), "minor": (*range(-1, 7), 8)}
 """Minor includes the raised sixth and the leading note."""
 CENTER_OFFSETS = {"major": 2.4, "minor": 3.4}
 CHROMATIC_OFFSETS = range(-5, 11)
-CHORD_ROOT_OFFSETS = range(-5, 9)
+CHORD_ROOT_OFFSETS = range(-5, 10)
 CHORD_ROOT_CENTER_OFFSET = 1.4
 
 SINGLE_ACCIDENTAL_FIFTHS = range(-8, 13)

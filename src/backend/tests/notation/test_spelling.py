@@ -35,6 +35,10 @@ def test_a_chord_root_that_is_foreign_to_the_key_is_respelled():
     assert revision.chords[0].symbol == "Abmaj7/Eb"
 
 
+def test_a_diminished_chord_on_a_raised_degree_keeps_its_sharp():
+    assert build_revision({"flute": "C5:4"}, key=Key(-3, "minor"), chords={0: "F#dim7"}).chords[0].symbol == "F#dim7"
+
+
 def test_a_lasting_modulation_changes_the_key_signature():
     revision = build_revision({"violin": C_MAJOR_SCALE * 6 + D_FLAT_MAJOR_SCALE * 4})
 
