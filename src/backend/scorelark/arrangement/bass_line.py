@@ -71,7 +71,7 @@ def build_moving_line(span: ChordSpan, root: int, next_root: int, key: Key, grid
     """Return the pitch at each attack: a walking line in swing, and otherwise the root and fifth with pickups."""
     if grid.is_swing:
         arpeggio = [root, span.find_tone_from(root + 2), span.find_tone_from(root + 6), span.find_tone_from(root + 2)]
-        steps = range(span.start_step, span.end_step, STEPS_PER_BEAT)
+        steps = span.steps[::STEPS_PER_BEAT]
         pitches_by_step = {step: arpeggio[index % len(arpeggio)] for index, step in enumerate(steps)}
     else:
         pitches_by_step = alternate_root_and_fifth(span, root)

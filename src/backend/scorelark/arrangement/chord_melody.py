@@ -1,18 +1,20 @@
 """Chord melody for a fretted instrument: the tune on top of shapes that one hand can hold."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from functools import lru_cache
 from itertools import combinations, pairwise
 
 from scorelark.arrangement.fretting_hand import is_playable
 from scorelark.arrangement.harmony import ChordSpan
-from scorelark.arrangement.song_grid import STEPS_PER_BEAT, GridNote
+from scorelark.arrangement.song_grid import STEPS_PER_BEAT, GridNote, select_sounding
 from scorelark.domain.chord_symbols import ChordSymbol
 from scorelark.domain.fretboard import Fretboard
 from scorelark.domain.options import Difficulty
 from scorelark.domain.pitch import get_pitch_class
 
 ACCOMPANYING_NOTE_COUNTS = {Difficulty.EASY: 1, Difficulty.MEDIUM: 2, Difficulty.FULL: 3}
+ACCOMPANIMENT_VOICE = 2
 MIN_BASS_STRING_COUNT = 5
 """Ukuleles, mandolins and banjos have no bass register, so any inversion serves."""
 MAX_FRET_SPAN = 3
@@ -33,17 +35,15 @@ def arrange_chord_melody(
 ) -> list[GridNote]:
     notes = list(melody)
     for span in spans:
-        span_melody = span.select_sounding(melody)
+        span_melody = select_sounding(melody, span.steps)
         note_count = ACCOMPANYING_NOTE_COUNTS[difficulty]
         is_held = difficulty is Difficulty.EASY or span is spans[-1]
         start_steps = [span.start_step] if is_held else span.strong_steps
         for start_step, end_step in pairwise([*start_steps, span.end_step]):
             steps = range(start_step, end_step)
             accompaniment = accompany_steps(span_melody, span.chord, steps, fretboard, note_count)
-            is_melody_silent = not any(
-                note.start_step < end_step and note.end_step > start_step for note in span_melody
-            )
-            notes += alternate_bass_and_chord(accompaniment) if is_melody_silent and not is_held else accompaniment
+            keeps_time = not is_held and not select_sounding(span_melody, steps)
+            notes += alternate_bass_and_chord(accompaniment) if keeps_time else accompaniment
     return notes
 
 
@@ -53,19 +53,21 @@ def accompany_steps(
     """Strike a chord at the start of `steps`. Its bass rings until the melody moves out of the hand's reach."""
     top_note = next((note for note in melody if note.start_step <= steps.start < note.end_step), None)
     later_notes = [note for note in melody if note.start_step in steps[1:]]
-    if top_note is None:
-        pitches = choose_voicing(None, chord, fretboard, max(3, note_count + 1))
+    if top_note and top_note.start_step == steps.start:
+        pitches = choose_voicing(top_note.pitch_midi, chord, fretboard, note_count)
+    elif top_note or later_notes:
+        pitches = choose_voicing((top_note or later_notes[0]).pitch_midi, chord, fretboard, 1)
     else:
-        is_struck_together = top_note.start_step == steps.start
-        pitches = choose_voicing(top_note.pitch_midi, chord, fretboard, note_count if is_struck_together else 1)
+        pitches = choose_voicing(None, chord, fretboard, max(3, note_count + 1))
     if not pitches:
         return []
     bass_pitch, *inner_pitches = pitches
     conflicts = (note for note in later_notes if not is_within_reach((bass_pitch, note.pitch_midi), fretboard))
     bass_end_step = next((note.start_step for note in conflicts), steps.stop)
-    inner_end_step = top_note.end_step if top_note else next((note.start_step for note in later_notes), steps.stop)
-    inner_notes = [GridNote(pitch, steps.start, inner_end_step) for pitch in inner_pitches]
-    return [GridNote(bass_pitch, steps.start, bass_end_step), *inner_notes]
+    bass_note = GridNote(bass_pitch, steps.start, bass_end_step, voice=ACCOMPANIMENT_VOICE)
+    if top_note:  # The inner notes share the stem of the melody.
+        return [bass_note, *(GridNote(pitch, steps.start, top_note.end_step) for pitch in inner_pitches)]
+    return [replace(bass_note, pitch_midi=pitch) for pitch in pitches]
 
 
 def alternate_bass_and_chord(held_chord: Sequence[GridNote]) -> list[GridNote]:
@@ -74,7 +76,7 @@ def alternate_bass_and_chord(held_chord: Sequence[GridNote]) -> list[GridNote]:
         return list(held_chord)
     bass, *upper_notes = held_chord
     return [
-        GridNote(note.pitch_midi, step, step + STEPS_PER_BEAT)
+        replace(note, start_step=step, end_step=step + STEPS_PER_BEAT)
         for step in range(bass.start_step, bass.end_step, STEPS_PER_BEAT)
         for note in ([bass] if step == bass.start_step else upper_notes)
     ]

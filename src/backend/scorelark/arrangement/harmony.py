@@ -1,11 +1,10 @@
 """The chords that an accompaniment follows, as spans that never cross a barline."""
 
 from bisect import bisect_right
-from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import pairwise
 
-from scorelark.arrangement.song_grid import STEPS_PER_BEAT, GridNote, SongGrid, round_to_beat
+from scorelark.arrangement.song_grid import STEPS_PER_BEAT, SongGrid, round_to_beat
 from scorelark.domain.chord_symbols import ChordSymbol, parse_chord_symbol
 from scorelark.domain.performance import Performance
 from scorelark.domain.pitch import get_pitch_class
@@ -17,6 +16,10 @@ class ChordSpan:
     start_step: int
     end_step: int
     measure: range
+
+    @property
+    def steps(self) -> range:
+        return range(self.start_step, self.end_step)
 
     @property
     def bass_pitch_class(self) -> int:
@@ -33,9 +36,6 @@ class ChordSpan:
     def find_tone_from(self, lowest_pitch: int) -> int:
         """Return the first chord tone at or above `lowest_pitch`."""
         return lowest_pitch + min((pitch_class - lowest_pitch) % 12 for pitch_class in self.chord.pitch_classes)
-
-    def select_sounding(self, notes: Sequence[GridNote]) -> list[GridNote]:
-        return [note for note in notes if note.start_step < self.end_step and note.end_step > self.start_step]
 
 
 def list_chord_spans(performance: Performance, grid: SongGrid) -> list[ChordSpan]:

@@ -6,7 +6,7 @@ from enum import Enum, auto
 from itertools import cycle
 
 from scorelark.arrangement.harmony import ChordSpan
-from scorelark.arrangement.song_grid import ACCOMPANIMENT_VELOCITY, STEPS_PER_BEAT, GridNote, SongGrid
+from scorelark.arrangement.song_grid import ACCOMPANIMENT_VELOCITY, STEPS_PER_BEAT, GridNote, SongGrid, select_sounding
 from scorelark.domain.instruments import Instrument
 from scorelark.domain.options import Difficulty
 
@@ -55,8 +55,8 @@ def arrange_for_keyboard(
 ) -> list[GridNote]:
     notes = list(melody)
     for span in spans:
-        right_hand = span.select_sounding(melody)
-        inner_notes = build_inner_voices(right_hand, span, INNER_VOICE_COUNTS[difficulty])
+        right_hand = select_sounding(melody, span.steps)
+        inner_notes = build_inner_voices(melody, span, INNER_VOICE_COUNTS[difficulty])
         notes += inner_notes
         if instrument.staff_count == 2:
             pattern = choose_pattern(instrument, grid, difficulty, is_final_chord=span is spans[-1])
@@ -65,8 +65,8 @@ def arrange_for_keyboard(
 
 
 def build_inner_voices(melody: Sequence[GridNote], span: ChordSpan, voice_count: int) -> list[GridNote]:
-    """Put chord tones under the melody's notes on strong beats. Where the melody rests, the hand plays the chord."""
-    if voice_count and not melody:
+    """Put chord tones under the melody's notes on strong beats. In a measure without melody, play the chord."""
+    if voice_count and not select_sounding(melody, span.measure):
         pitches = build_block_chord(span, LOWEST_INNER_VOICE_PITCH + 2)
         return [GridNote(pitch, span.start_step, span.end_step) for pitch in pitches]
     return [
@@ -120,10 +120,10 @@ def choose_pattern(instrument: Instrument, grid: SongGrid, difficulty: Difficult
 def build_left_hand(span: ChordSpan, pattern: Pattern, right_hand: Sequence[GridNote]) -> list[GridNote]:
     highest_pitch = min([HIGHEST_LEFT_HAND_PITCH, *(note.pitch_midi - HAND_GAP_SEMITONES for note in right_hand)])
     pitches_by_stroke = voice_strokes(span, pattern.lowest_bass_pitch, highest_pitch)
-    stroke_steps = pattern.stroke_steps or span.end_step - span.start_step
+    stroke_steps = pattern.stroke_steps or len(span.steps)
     return [
         GridNote(pitch, step, step + stroke_steps)
-        for step, stroke in zip(range(span.start_step, span.end_step, stroke_steps), cycle(pattern.strokes))
+        for step, stroke in zip(span.steps[::stroke_steps], cycle(pattern.strokes))
         for pitch in pitches_by_stroke[stroke]
     ]
 

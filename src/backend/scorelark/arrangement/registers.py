@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from scorelark.arrangement.chord_melody import MIN_BASS_STRING_COUNT
 from scorelark.arrangement.melody import compute_median_pitch, transpose_notes
 from scorelark.domain.fretboard import build_fretboard
 from scorelark.domain.instruments import Family, Instrument
@@ -37,10 +38,11 @@ def get_melody_range(instrument: Instrument, options: TranscriptionOptions) -> t
 
 
 def get_fretted_melody_range(instrument: Instrument, options: TranscriptionOptions) -> tuple[int, int]:
-    """A guitar keeps the strings below the fourth for its bass notes."""
+    """A guitar plays the melody on its three highest strings, and keeps the others for the accompaniment."""
     fretboard = build_fretboard(instrument, options)
     open_pitches = sorted((pitch + fretboard.capo for pitch in fretboard.tuning), reverse=True)
-    lowest_pitch = open_pitches[3] if instrument.family is Family.GUITAR else open_pitches[-1]
+    has_bass_strings = instrument.family is Family.GUITAR and len(open_pitches) >= MIN_BASS_STRING_COUNT
+    lowest_pitch = open_pitches[2] if has_bass_strings else open_pitches[-1]
     highest_pitch = open_pitches[0] + min(HIGHEST_FRETS[options.difficulty], fretboard.highest_fret)
     return lowest_pitch, max(highest_pitch, lowest_pitch + MIN_RANGE_SEMITONES)
 

@@ -23,6 +23,8 @@ class GridNote:
     end_step: int
     velocity: int = ACCOMPANIMENT_VELOCITY
     confidence: float = 1.0
+    staff: int = 1
+    voice: int = 1
 
     @property
     def step_count(self) -> int:
@@ -60,18 +62,20 @@ class SongGrid:
         return interpolate_linearly(beat_index + fraction, range(len(self.beat_times_sec)), self.beat_times_sec)
 
     def perform_notes(self, notes: Iterable[GridNote]) -> tuple[PerformedNote, ...]:
-        performed_notes = []
-        for note in sorted(notes, key=lambda note: (note.start_step, note.pitch_midi)):
-            start_sec, end_sec = (
-                max(0, self.convert_to_seconds(note.start_step)),
-                self.convert_to_seconds(note.end_step),
-            )
-            if end_sec > start_sec:
-                duration_sec = end_sec - start_sec
-                performed_notes.append(
-                    PerformedNote(note.pitch_midi, start_sec, duration_sec, note.velocity, note.confidence)
-                )
-        return tuple(performed_notes)
+        """Return `notes` in seconds and in order of time, without any that end before the audio starts."""
+        performed_notes = map(self.perform_note, sorted(notes, key=lambda note: (note.start_step, note.pitch_midi)))
+        return tuple(note for note in performed_notes if note.duration_sec > 0)
+
+    def perform_note(self, note: GridNote) -> PerformedNote:
+        start_sec = max(0, self.convert_to_seconds(note.start_step))
+        return PerformedNote(
+            pitch_midi=note.pitch_midi,
+            start_sec=start_sec,
+            duration_sec=self.convert_to_seconds(note.end_step) - start_sec,
+            velocity=note.velocity,
+            confidence=note.confidence,
+            voice=note.voice,
+        )
 
 
 def list_measures(downbeat_steps: list[int], regular_step_count: int, covered_steps: range) -> list[range]:
@@ -88,6 +92,10 @@ def list_measures(downbeat_steps: list[int], regular_step_count: int, covered_st
         for step in range(start, max(start + 1, end - regular_step_count + 1), regular_step_count)
     ]
     return [range(start, end) for start, end in pairwise([*starts, barlines[-1]])]
+
+
+def select_sounding(notes: Iterable[GridNote], steps: range) -> list[GridNote]:
+    return [note for note in notes if note.start_step < steps.stop and note.end_step > steps.start]
 
 
 def round_to_beat(steps: float) -> int:

@@ -15,13 +15,14 @@ from scorelark.exporters.layout.model import ScoreLayout
 
 DIAGRAM_FRET_COUNT = 4
 HIGHEST_POSITION = 9
+LAST_OPEN_CHORD_FRET = 3
 MIN_SOUNDING_STRING_COUNT = 4
 POWER_CHORD_STRING_COUNT = 3
 
 # The unit of cost is one fret up the neck.
 FRETTED_NOTE_COST = 0.2
 MUTED_STRING_COST = 0.5
-STRETCH_COST = 3.5
+ODDITY_COST = 3.5
 
 
 @dataclass(frozen=True, slots=True)
@@ -96,9 +97,9 @@ def list_chord_tones(
 
 def compute_shape_cost(shape: ChordShape) -> float:
     frets = [position.fret for position in shape]
-    is_bass_stretched = frets[1] > 0 and frets[0] - frets[1] >= 2 and 0 in frets
-    stretch_count = (compute_fret_span(shape) >= 3) * (1 + (0 in frets)) + is_bass_stretched
+    is_bass_stretched = frets[1] > 0 and frets[0] - frets[1] >= 2
+    is_wide = compute_fret_span(shape) >= 3
+    has_stray_open_string = 0 in frets and (is_wide or is_bass_stretched or max(frets) > LAST_OPEN_CHORD_FRET)
+    oddity_count = is_wide + has_stray_open_string
     fretted_count = len(frets) - frets.count(0)
-    return (
-        max(frets) + FRETTED_NOTE_COST * fretted_count - MUTED_STRING_COST * len(frets) + STRETCH_COST * stretch_count
-    )
+    return max(frets) + FRETTED_NOTE_COST * fretted_count - MUTED_STRING_COST * len(frets) + ODDITY_COST * oddity_count

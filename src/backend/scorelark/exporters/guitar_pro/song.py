@@ -109,3 +109,6 @@ def fill_measure(target: guitarpro.Measure, layout: PartLayout, measure: Measure
                 diagram = find_chord_diagram(symbols[0], get_part_fretboard(layout.part)) if has_diagrams else None
                 beat.effect.chord = build_chord(symbols, diagram, len(layout.part.tuning))
             target_voice.beats.append(beat)
+    second_voice = target.voices[1]
+    if second_voice.isEmpty:  # Readers expect one empty beat in an unused voice, and alphaTab fails without it.
+        second_voice.beats.append(guitarpro.Beat(second_voice, status=guitarpro.BeatStatus.empty))

@@ -36,10 +36,11 @@ TAB_CLEF_SIGN = ClefSign("TAB", 5)
 LAST_STAFF_SPACE_STEPS = 5
 FOURTH_LEDGER_LINE_STEPS = 12
 
-LEDGER_COST = 0.2
+LEDGER_COST = 0.25
 """Per squared step beyond the last space that needs no ledger line."""
 FOURTH_LEDGER_LINE_COST = 8.0
 ALTERNATE_CLEF_COST = 1.0
+"""Per measure, times the rank of the clef among those that the instrument reads."""
 CLEF_CHANGE_COST = 3.5
 TIED_CHANGE_FACTOR = 2.0
 EMPTY_MEASURE_CHANGE_FACTOR = 1.1
@@ -54,7 +55,10 @@ def choose_clefs(
     if len(clefs) == 1:
         return clefs * len(spans)
     reading_costs = np.transpose(
-        [compute_reading_costs(notes_by_measure, instrument, clef, is_default=clef is clefs[0]) for clef in clefs]
+        [
+            compute_reading_costs(notes_by_measure, instrument, clef, rank * ALTERNATE_CLEF_COST)
+            for rank, clef in enumerate(clefs)
+        ]
     )
     if instrument.family is Family.VOICE:  # Singers read one clef throughout.
         return [clefs[reading_costs.sum(axis=0).argmin()]] * len(spans)
@@ -65,12 +69,11 @@ def choose_clefs(
 
 
 def compute_reading_costs(
-    notes_by_measure: Sequence[Sequence[Note]], instrument: Instrument, clef: Clef, *, is_default: bool
+    notes_by_measure: Sequence[Sequence[Note]], instrument: Instrument, clef: Clef, base_cost: float
 ) -> list[float]:
     """Return a cost per measure. It grows with the square root of the note count, because runs are read by shape."""
     positions = tabulate_staff_positions(clef, instrument.transposition_semitones)
     costs_by_pitch = [compute_ledger_cost(abs(steps)) for steps in positions]
-    base_cost = 0 if is_default else ALTERNATE_CLEF_COST
     costs = []
     for notes in notes_by_measure:
         ledger_cost = sum([costs_by_pitch[note.pitch_midi] for note in notes])

@@ -2,6 +2,7 @@
 
 import json
 from dataclasses import asdict
+from itertools import groupby
 from pathlib import Path
 
 import typst
@@ -30,6 +31,7 @@ def write_pdf(revision: Revision, options: ExportOptions) -> bytes:
         "composer": revision.composer,
         "captions": list_captions(score),
         "diagrams": list_diagrams(score),
+        "is_full_score": len(score.parts) > 1,
         "page": {**asdict(page), "margin_mm": PAGE_MARGIN_MM},
         "systems": engrave_systems(write_mei(score), page),
     }
@@ -44,7 +46,10 @@ def list_captions(score: ScoreLayout) -> list[str]:
     fretted_parts = [layout.part for layout in score.parts if layout.part.has_tab]
     if len(score.parts) == 1:
         return [format_full_name(score.parts[0]), *map(format_tuning, fretted_parts)]
-    return [f"{part.display_name} – {format_tuning(part)}" for part in fretted_parts]
+    return [
+        f"{', '.join(part.display_name for part in parts)} – {tuning}"
+        for tuning, parts in groupby(fretted_parts, format_tuning)
+    ]
 
 
 def list_diagrams(score: ScoreLayout) -> list[dict[str, object]]:

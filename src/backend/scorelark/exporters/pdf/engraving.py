@@ -34,7 +34,7 @@ ONE_SYSTEM_PER_IMAGE = {
     "systemMaxPerPage": 1,
     "adjustPageHeight": True,
     "pageHeight": 20_000,
-    "pageMarginTop": 0,
+    "pageMarginTop": 10,
     "pageMarginBottom": 10,
     "header": "none",
     "footer": "none",

@@ -97,7 +97,7 @@ def add_rest(parent: Element, event: Event, *, is_hidden: bool) -> None:
 
 
 def add_tab_event(parent: Element, staff: WrittenStaff, event: Event, *, shows_rhythm: bool) -> None:
-    """Add fret numbers. A tied note is not plucked again, so its number is grey, or absent if nothing attaches to it."""
+    """Add fret numbers. A tied note is not plucked again, so its number is grey, or absent without a stem."""
     if not event.noteheads:
         add_rest(parent, event, is_hidden=event.is_hidden or event.is_measure_rest or not shows_rhythm)
         return

@@ -14,8 +14,8 @@ from scorelark.exporters.xml_elements import Element, add_element
 # SMuFL code points: metNoteHalfUp, metNoteQuarterUp, metNote8thUp and metAugmentationDot.
 METRONOME_NOTE_GLYPHS = {2: "\ueca3", 4: "\ueca5", 8: "\ueca7"}
 METRONOME_DOT_GLYPH = "\uecb7"
-PEDAL_RELEASE_ADVANCE_TICKS = 50
-"""A release is drawn just before its tick, so that the line does not reach under the next note."""
+PEDAL_RELEASE_ADVANCE_TICKS = 2
+"""A release is drawn just before its tick, so that it precedes a depression at the same tick."""
 PADDED_ACCIDENTALS = {ord(sign): f"\N{HAIR SPACE}{sign}\N{HAIR SPACE}" for sign in "♭♯"}
 BEND_LABEL = "↑ full"
 

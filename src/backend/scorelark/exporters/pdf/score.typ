@@ -12,15 +12,15 @@
   align(center, text(size: 22pt, weight: "semibold", score.title))
   v(5mm)
   grid(
-    columns: (auto, 1fr),
+    columns: (3fr, 2fr),
     column-gutter: 8mm,
     align: (left + bottom, right + bottom),
-    text(size: 10pt, score.captions.join(linebreak())), text(size: 11pt, score.composer),
+    par(leading: 0.45em, text(size: 9.5pt, score.captions.join(linebreak()))), text(size: 11pt, score.composer),
   )
 })
 
 #let draw-diagram(diagram) = {
-  let (string-gap, fret-gap, radius) = (2mm, 2.6mm, 0.75mm)
+  let (string-gap, fret-gap, radius) = (1.8mm, 2.4mm, 0.7mm)
   let width = string-gap * (diagram.frets.len() - 1)
   let height = fret-gap * diagram.fret_count
   let get-x(string) = width - string-gap * (string - 1)
@@ -50,14 +50,18 @@
       place(dx: width + 1.2mm, dy: 0.5mm, text(size: 7pt)[#(diagram.first_fret)fr])
     }
   })
-  box(width: 18mm, inset: (top: 3mm), stack(spacing: 3.4mm, text(size: 10pt, diagram.symbol), fretboard))
+  box(width: 16.5mm, inset: (top: 3mm), stack(spacing: 3.4mm, text(size: 10pt, diagram.symbol), fretboard))
 }
 
-// A system of a large ensemble can be taller than the page, and is then scaled down to fit.
-#let draw-system(svg) = context {
+#let draw-diagrams() = pad-sides(align(center, score.diagrams.map(draw-diagram).join()))
+
+// A system of a large ensemble can be taller than its page allows, and is then scaled down to fit.
+#let draw-system(svg, is-first) = context {
+  let max-height = text-height - 2 * min-system-gap
+  if is-first { max-height -= measure(draw-title-block(), width: page.width).height }
   let system = image(bytes(svg), format: "svg", width: page.width)
   let height = measure(system).height
-  if height > text-height { scale(text-height / height * 100%, reflow: true, system) } else { system }
+  if height > max-height { scale(max-height / height * 100%, reflow: true, system) } else { system }
 }
 
 #set document(title: score.title, author: score.composer, date: none)
@@ -75,11 +79,12 @@
 )
 
 #draw-title-block()
-#pad-sides(align(center, score.diagrams.map(draw-diagram).join()))
-#v(3mm)
-#for svg in score.systems {
-  block(width: 100%, above: min-system-gap, breakable: false, align(center, draw-system(svg)))
+// A full score needs its first page for the music, so its chord diagrams follow the last system.
+#if not score.is_full_score { pad(bottom: 2mm, draw-diagrams()) }
+#for (index, svg) in score.systems.enumerate() {
+  block(width: 100%, above: min-system-gap, breakable: false, align(center, draw-system(svg, index == 0)))
   v(1fr)
 }
+#if score.is_full_score and score.diagrams.len() > 0 { draw-diagrams() }
 // Fractional spaces spread the systems over each page. This one keeps a short last page at the top.
-#v(24fr)
+#v(16fr)
