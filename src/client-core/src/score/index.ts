@@ -1,0 +1,35 @@
+export { groupOptions, type Choice, type ChoiceOption } from './choice'
+export type { NoteOffset } from './editor/noteOperations'
+export { ScoreProvider } from './hooks/ScoreProvider'
+export * from './hooks/useChordEditor'
+export * from './hooks/useCorrections'
+export * from './hooks/useEditor'
+export * from './hooks/useMixer'
+export * from './hooks/useNoteActions'
+export * from './hooks/useRevisionHistory'
+export * from './hooks/useScore'
+export { useScoreSession, useScoreState } from './hooks/useScoreSession'
+export * from './hooks/useSelection'
+export * from './hooks/useTransport'
+export * from './hooks/useViewOptions'
+export { SEMITONES_PER_OCTAVE, type SelectionLabel } from './labels'
+export * from './numbers'
+export * from './piano-roll/geometry'
+export { KEY_COLORS, type RollRow } from './piano-roll/rows'
+export { moveLoopEdge } from './player/loop'
+export { isNoteSilent } from './player/mix'
+export type { AudioTrack, LoadTrack, TrackRequest } from './player/TrackDriver'
+export * from './protocol'
+export { MAX_ZOOM, MIN_ZOOM, type ScoreSession } from './session/ScoreSession'
+export {
+  selectCursorTick,
+  selectLoop,
+  selectNotes,
+  selectScore,
+  selectSilentChannelIds,
+} from './session/state'
+export type { Notice, ScoreState, ScoreView } from './session/state'
+export { scoreText } from './text'
+export * from './timeline'
+export type * from './types'
+export { isUncertain } from './viewer/selection'

@@ -1,0 +1,34 @@
+import type { Schemas } from '../api/types'
+
+export type Revision = Schemas['RevisionDocument']
+export type Part = Revision['parts'][number]
+export type Note = Revision['notes'][number]
+export type Beat = Revision['beats'][number]
+export type Measure = Revision['measures'][number]
+export type Key = Measure['key']
+export type Instrument = Schemas['InstrumentResponse']
+export type RevisionSummary = Schemas['RevisionSummaryResponse']
+export type PutNote = Required<Schemas['PutNote']>
+export type Operation =
+  PutNote | Exclude<Schemas['SaveRevisionRequest']['operations'][number], { type: 'putNote' }>
+export type Preview = Schemas['RevisionPreviewResponse']
+export type Chunk = Schemas['ChunkResponse']
+export type ChunkRange = Required<Schemas['ChunkRange']>
+
+export type ScoreSource =
+  { kind: 'owned'; transcriptionId: string } | { kind: 'shared'; token: string }
+
+export interface Score {
+  revision: Revision
+  instruments: Instrument[]
+}
+
+export type Timeline = Pick<Revision, 'beats' | 'measures' | 'durationSec'>
+
+export interface MeasureRange {
+  firstMeasureIndex: number
+  lastMeasureIndex: number
+}
+
+export type AudioSource =
+  { kind: 'transcription' } | { kind: 'original' } | { kind: 'stem' | 'backing'; part: Part }
