@@ -1,0 +1,4 @@
+export interface SheetProps {
+  isVisible: boolean
+  onClose: () => void
+}
