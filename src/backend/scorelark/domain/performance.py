@@ -15,8 +15,9 @@ class PerformedNote:
     """Time until the key release. The sustain pedal does not extend it."""
     velocity: int = 80
     confidence: float = 1.0
+    staff: int = 1
     voice: int = 1
-    """The written voice in an arrangement. In other modes, notation derives it from the timing."""
+    """`staff` and `voice` are set in an arrangement. In other modes, notation derives them."""
 
     @property
     def end_sec(self) -> float:

@@ -24,11 +24,10 @@ def notate_performance(performance: Performance, options: TranscriptionOptions) 
     if not performed_parts:
         raise EngineError(EngineErrorCode.NO_MUSIC_DETECTED, f"note_count=0 in mode={options.mode}")
     parts = [build_part(performed_part, options) for performed_part in performed_parts]
-    notes = [
-        note
-        for part, performed_part in zip(parts, performed_parts, strict=True)
-        for note in fit_to_instrument(part, build_unquantized_notes(performed_part))
-    ]
+    notes = []
+    for part, performed_part in zip(parts, performed_parts, strict=True):
+        part_notes = build_unquantized_notes(performed_part)
+        notes += part_notes if options.mode is Mode.ARRANGEMENT else fit_to_instrument(part, part_notes)
     unquantized_revision = Revision(
         mode=options.mode,
         duration_sec=performance.duration_sec,
@@ -89,6 +88,7 @@ def build_unquantized_notes(part: PerformedPart) -> list[Note]:
             duration_sec=round(max(MIN_DURATION_SEC, float(note.duration_sec)), 3),
             velocity=int(note.velocity),
             confidence=round(float(note.confidence), 3),
+            staff=note.staff,
             voice=note.voice,
             start_tick=0,
             duration_ticks=0,
