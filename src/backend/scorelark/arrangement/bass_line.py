@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from itertools import pairwise
 
-from scorelark.arrangement.harmony import ChordSpan
+from scorelark.arrangement.harmony import ChordSpan, list_scale_pitch_classes
 from scorelark.arrangement.melody import BASS_INSTRUMENT_CODES
 from scorelark.arrangement.simplification import MIN_LINE_VELOCITY, simplify_line
 from scorelark.arrangement.song_grid import STEPS_PER_BEAT, GridNote, SongGrid
@@ -86,7 +86,6 @@ def build_moving_line(span: ChordSpan, root: int, next_root: int, key: Key, grid
 
 def choose_approach_pitch(previous_pitch: int, target_pitch: int, key: Key) -> int:
     """Return the neighbour of `target_pitch` in the key, on the side from which the line comes."""
-    scale_pitch_classes = {7 * fifths % 12 for fifths in range(key.fifths - 1, key.fifths + 6)}
     direction = 1 if previous_pitch > target_pitch else -1
-    is_semitone_in_key = (target_pitch + direction) % 12 in scale_pitch_classes
+    is_semitone_in_key = (target_pitch + direction) % 12 in list_scale_pitch_classes(key)
     return target_pitch + direction * (1 if is_semitone_in_key else 2)

@@ -50,9 +50,10 @@ def collect_patterns(notes: Sequence[PerformedNote], grid: SongGrid, difficulty:
     loudest_snare_velocity = max((note.velocity for note in notes if note.pitch_midi == SNARE), default=0)
     keys_by_step: dict[int, set[int]] = {}
     for note in notes:
-        if note.pitch_midi == SNARE and note.velocity < GHOST_NOTE_VELOCITY_FRACTION * loudest_snare_velocity:
-            continue
         step = performed_slot_steps * round(grid.convert_to_steps(note.start_sec) / performed_slot_steps)
+        is_soft = note.velocity < GHOST_NOTE_VELOCITY_FRACTION * loudest_snare_velocity
+        if note.pitch_midi == SNARE and is_soft and step % STEPS_PER_BEAT:
+            continue
         key = EASY_KIT_KEYS.get(note.pitch_midi, note.pitch_midi) if difficulty is Difficulty.EASY else note.pitch_midi
         keys_by_step.setdefault(step, set()).add(key)
     return [

@@ -7,7 +7,7 @@ from itertools import pairwise
 from scorelark.arrangement.song_grid import STEPS_PER_BEAT, SongGrid, round_to_beat
 from scorelark.domain.chord_symbols import ChordSymbol, parse_chord_symbol
 from scorelark.domain.performance import Performance
-from scorelark.domain.pitch import get_pitch_class
+from scorelark.domain.pitch import Key, get_pitch_class
 
 
 @dataclass(frozen=True, slots=True)
@@ -53,6 +53,10 @@ def list_chord_spans(performance: Performance, grid: SongGrid) -> list[ChordSpan
             if change_count and (chord := chords_by_step[change_steps[change_count - 1]]):
                 spans.append(ChordSpan(chord, start_step, end_step, measure))
     return spans
+
+
+def list_scale_pitch_classes(key: Key) -> set[int]:
+    return {7 * fifths % 12 for fifths in range(key.fifths - 1, key.fifths + 6)}
 
 
 def list_played_measures(performance: Performance, grid: SongGrid) -> list[range]:

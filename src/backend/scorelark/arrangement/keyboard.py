@@ -10,6 +10,7 @@ from scorelark.arrangement.song_grid import ACCOMPANIMENT_VELOCITY, STEPS_PER_BE
 from scorelark.domain.instruments import Instrument
 from scorelark.domain.options import Difficulty
 
+LEFT_HAND_STAFF = 2
 SUSTAINING_CODES = frozenset({"organ", "synthesizer", "string_ensemble"})
 INNER_VOICE_COUNTS = {Difficulty.EASY: 0, Difficulty.MEDIUM: 1, Difficulty.FULL: 2}
 INNER_VOICE_INTERVALS = range(3, 10)
@@ -122,7 +123,7 @@ def build_left_hand(span: ChordSpan, pattern: Pattern, right_hand: Sequence[Grid
     pitches_by_stroke = voice_strokes(span, pattern.lowest_bass_pitch, highest_pitch)
     stroke_steps = pattern.stroke_steps or len(span.steps)
     return [
-        GridNote(pitch, step, step + stroke_steps)
+        GridNote(pitch, step, step + stroke_steps, staff=LEFT_HAND_STAFF)
         for step, stroke in zip(span.steps[::stroke_steps], cycle(pattern.strokes))
         for pitch in pitches_by_stroke[stroke]
     ]

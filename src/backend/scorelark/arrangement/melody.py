@@ -7,10 +7,12 @@ from math import sqrt
 from statistics import fmean, median
 
 from scorelark.arrangement.song_grid import SongGrid
+from scorelark.arrangement.sung_line import clean_sung_line
 from scorelark.arrangement.top_line import extract_top_line, remove_overlaps
 from scorelark.domain.errors import EngineError, EngineErrorCode
 from scorelark.domain.instruments import INSTRUMENTS, Family
 from scorelark.domain.performance import Performance, PerformedNote, PerformedPart
+from scorelark.domain.pitch import Key
 
 BASS_INSTRUMENT_CODES = frozenset({"bass_guitar", "double_bass"})
 MIN_SUNG_FRACTION = 0.08
@@ -33,7 +35,7 @@ def extract_melody(performance: Performance, grid: SongGrid) -> PerformedPart:
     pitched_parts = [part for part in performance.parts if part.notes and not INSTRUMENTS[part.instrument].is_drums]
     if not pitched_parts:
         raise EngineError(EngineErrorCode.NO_MUSIC_DETECTED, "pitched_part_count=0, so the audio has no melody")
-    lines = [replace(part, notes=tuple(extract_top_line(part))) for part in pitched_parts]
+    lines = [reduce_to_line(part, performance.key) for part in pitched_parts]
     lead = max(lines, key=lambda line: rate_line(line, performance.duration_sec))
     other_lines = [line for line in lines if line is not lead and line.instrument not in BASS_INSTRUMENT_CODES]
     notes = list(lead.notes)
@@ -44,6 +46,12 @@ def extract_melody(performance: Performance, grid: SongGrid) -> PerformedPart:
             notes += shift_to_register(interlude, compute_median_pitch(lead.notes))
             pending_breaks += find_breaks(interlude, interval_sec, grid)
     return replace(lead, notes=tuple(remove_overlaps(sorted(notes, key=lambda note: note.start_sec))))
+
+
+def reduce_to_line(part: PerformedPart, key: Key) -> PerformedPart:
+    notes = extract_top_line(part)
+    is_sung = INSTRUMENTS[part.instrument].family is Family.VOICE
+    return replace(part, notes=tuple(clean_sung_line(notes, key) if is_sung else notes))
 
 
 def rate_line(line: PerformedPart, duration_sec: float) -> float:

@@ -21,7 +21,7 @@ PRACTICAL_RANGES = {
 """For the instruments whose catalogue range also covers other sizes, other voice types or pedal tones."""
 RIGHT_HAND_RANGE = (59, 88)
 UNUSED_TOP_FRACTIONS = {Difficulty.EASY: 0.3, Difficulty.MEDIUM: 0.2, Difficulty.FULL: 0.1}
-HIGHEST_FRETS = {Difficulty.EASY: 8, Difficulty.MEDIUM: 12, Difficulty.FULL: 14}
+HIGHEST_FRETS = {Difficulty.EASY: 7, Difficulty.MEDIUM: 10, Difficulty.FULL: 14}
 MIN_RANGE_SEMITONES = 12
 OFF_CENTER_COST_PER_OCTAVE = 0.15
 """In the same unit as the fraction of notes outside the range."""

@@ -19,6 +19,8 @@ CANDIDATE_SLOT_OFFSETS = (-1, 0, 1, 2)
 TIMING_DEVIATION_SEC = 0.05
 WEAK_SLOT_COST = 1.2
 """For an onset between the eighths."""
+SYNCOPATION_COST = 1.5
+"""For such an onset that does not lead straight into another."""
 OMISSION_COST_PER_SEC = 30.0
 MIN_LINE_VELOCITY = 84
 
@@ -58,10 +60,12 @@ def choose_start_steps(notes: Sequence[PerformedNote], grid: SongGrid, slot_step
     exact_steps = np.array([grid.convert_to_steps(note.start_sec) for note in notes])[:, None]
     steps = slot_steps * (exact_steps // slot_steps + CANDIDATE_SLOT_OFFSETS).astype(int)
     errors_sec = (steps - exact_steps) / STEPS_PER_BEAT * grid.beat_sec
-    state_costs = np.abs(errors_sec) / TIMING_DEVIATION_SEC + WEAK_SLOT_COST * (steps % grid.eighth_steps > 0)
+    is_weak = steps % grid.eighth_steps > 0
+    state_costs = np.abs(errors_sec) / TIMING_DEVIATION_SEC + WEAK_SLOT_COST * is_weak
     intervals = steps[1:, None, :] - steps[:-1, :, None]
     omission_costs = OMISSION_COST_PER_SEC * np.diff([note.start_sec for note in notes])[:, None, None]
     transition_costs = np.where(intervals < 0, np.inf, omission_costs * (intervals == 0))
+    transition_costs += SYNCOPATION_COST * (is_weak[:-1, :, None] & (intervals > slot_steps))
     return [
         int(row[index]) for row, index in zip(steps, find_cheapest_path(state_costs, transition_costs), strict=True)
     ]

@@ -74,6 +74,7 @@ class SongGrid:
             duration_sec=self.convert_to_seconds(note.end_step) - start_sec,
             velocity=note.velocity,
             confidence=note.confidence,
+            staff=note.staff,
             voice=note.voice,
         )
 

@@ -4,17 +4,13 @@ from bisect import bisect_left, bisect_right
 from collections.abc import Sequence
 from dataclasses import replace
 from itertools import pairwise
-from statistics import median_low
 
-from scorelark.domain.instruments import INSTRUMENTS, Family
+from scorelark.domain.instruments import INSTRUMENTS
 from scorelark.domain.performance import PerformedNote, PerformedPart
-from scorelark.domain.ranges import fold_into_range
 
 MAX_CHORD_SPREAD_SEC = 0.06
 REGISTER_WINDOW_SEC = 1.0
 MAX_SKIPPED_NOTE_COUNT = 32
-SUNG_NEIGHBOR_COUNT = 4
-MAX_SUNG_DEVIATION_SEMITONES = 12
 
 # A note at the top of its surroundings gains 1.
 DEPTH_COST_PER_SEMITONE = 1 / 11
@@ -30,10 +26,7 @@ MIN_HELD_OVERLAP_SEC = 0.15
 def extract_top_line(part: PerformedPart) -> list[PerformedNote]:
     """Return notes that never overlap: all those of a melody instrument, or the tune on top of an accompaniment."""
     top_notes = select_top_notes(part.notes)
-    instrument = INSTRUMENTS[part.instrument]
-    if instrument.family is Family.VOICE:
-        top_notes = correct_octave_outliers(top_notes)
-    elif instrument.max_polyphony > 2 and top_notes:
+    if INSTRUMENTS[part.instrument].max_polyphony > 2 and top_notes:
         top_notes = remove_accompaniment(top_notes)
     return remove_overlaps(top_notes)
 
@@ -47,17 +40,6 @@ def select_top_notes(notes: Sequence[PerformedNote]) -> list[PerformedNote]:
         elif note.pitch_midi > top_notes[-1].pitch_midi:
             top_notes[-1] = note
     return top_notes
-
-
-def correct_octave_outliers(notes: Sequence[PerformedNote]) -> list[PerformedNote]:
-    """Move a sung note that is far from those around it into their octave: it is a harmonic or another singer."""
-    corrected_notes = []
-    for index, note in enumerate(notes):
-        neighbors = notes[max(0, index - SUNG_NEIGHBOR_COUNT) : index + SUNG_NEIGHBOR_COUNT + 1]
-        center_pitch = median_low(neighbor.pitch_midi for neighbor in neighbors)
-        pitch_range = center_pitch - MAX_SUNG_DEVIATION_SEMITONES, center_pitch + MAX_SUNG_DEVIATION_SEMITONES
-        corrected_notes.append(replace(note, pitch_midi=fold_into_range(note.pitch_midi, pitch_range)))
-    return corrected_notes
 
 
 def remove_overlaps(notes: Sequence[PerformedNote]) -> list[PerformedNote]:

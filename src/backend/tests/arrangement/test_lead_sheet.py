@@ -67,6 +67,14 @@ def test_a_sung_note_far_from_its_neighbours_returns_to_their_octave():
     assert list_melody_pitches({"vocals": "C3:1 D3 E3 G4 F3 E3"}) == parse_pitches("C3 D3 E3 G3 F3 E3")
 
 
+def test_a_scoop_into_a_sung_note_is_part_of_that_note():
+    assert list_melody_pitches({"vocals": "C4:1 Eb4:0.25 E4:1.75 G4:1"}) == parse_pitches("C4 E4 G4")
+
+
+def test_a_sung_chromatic_run_keeps_its_notes():
+    assert list_melody_pitches({"vocals": "C4:0.5 C#4 D4 D#4 E4:2"}) == parse_pitches("C4 C#4 D4 D#4 E4")
+
+
 def test_a_chosen_instrument_gets_the_whole_melody_in_its_own_octave():
     assert list_melody_pitches({"vocals": "C3:1 E3 r G3 C4"}, "flute") == parse_pitches("C5 E5 G5 C6")
 

@@ -115,7 +115,7 @@ def build_band_revision():
     return build_exact_revision(
         {
             "flute": "r:3 C5:1/2 D5 | Eb5:1/3 F5 G5 F#5:3/2 G5:1/2 r:1 | G5:2/3 F5 Eb5 D5:1/6*6 C5:5",
-            "trumpet": "r:3 G4:1 | r:1/2 Bb4:1 C5:1/2 D5:3/4 Eb5:1/4 B4:1 | r:4 | C5:4",
+            "trumpet": "r:3 G4:1 | r:1/2 Bb4:1 C5:1/2 D5:3/4 Eb5:1/4 B4:2 r:3 | C5:4",
             "electric_guitar": "r:4 | C3+G3+C4+Eb4:3/2 C3+G3+C4+Eb4:5/2 | G3:1/3 A3 C4 D4:4 C3+G3:3",
             "piano": [*right_hand, *parse_notes("r:8 Bb4:4", voice=2), *left_hand],
             "bass_guitar": "r:4 | C2:3/2 C2:1/2 G1:2 | Eb2:3/4 Eb2:1/4 r:1/2 Eb2 Bb1:2 | C2:4",

@@ -12,7 +12,7 @@ from scorelark.exporters.layout.clefs import FOURTH_LEDGER_LINE_STEPS, tabulate_
 FIRST_LEDGER_LINE_STEPS = 6
 MIN_INNER_NOTE_STEPS = 0
 """A chord with a note further inwards would need ledger lines on the other side of the staff."""
-MIN_SINGLE_CHORD_STEPS = 15
+MIN_SINGLE_CHORD_STEPS = 14
 
 
 @dataclass(frozen=True, slots=True)

@@ -12,9 +12,10 @@ PART_STAFF_HEIGHT_MM = 7.0
 MAX_SCORE_STAFF_HEIGHT_MM = 6.4
 MIN_SCORE_STAFF_HEIGHT_MM = 4.6
 """A score gets smaller staves only if a single system would not fit on the page."""
-STAFF_PITCH = 2.7
+STAFF_PITCH = 2.8
 """Typical distance from the top of a staff to the top of the next, in staff heights."""
-TAB_LINE_PITCH = 0.38
+TAB_GAP = 1.3
+TAB_LINE_PITCH = 0.44
 
 
 @dataclass(frozen=True, slots=True)
@@ -40,5 +41,5 @@ def estimate_height(layout: PartLayout) -> float:
     """Return the height of the part in a system, in staff heights."""
     height = layout.instrument.staff_count * STAFF_PITCH
     if layout.part.has_tab:
-        height += STAFF_PITCH - 1 + TAB_LINE_PITCH * (len(layout.part.tuning) - 1)
+        height += TAB_GAP + TAB_LINE_PITCH * (len(layout.part.tuning) - 1)
     return height

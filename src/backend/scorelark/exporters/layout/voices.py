@@ -46,6 +46,17 @@ def lay_out_voices(instrument: Instrument, measure: Measure, staff: Staff) -> li
     return voices
 
 
+def merge_voices(staff: Staff) -> Staff:
+    """Return `staff` as one voice in the rhythm of its attacks, which is how TAB is read."""
+    notes = []
+    for note in staff.notes:
+        next_attack_tick = next(
+            (other.start_tick for other in staff.notes if other.start_tick > note.start_tick), note.end_tick
+        )
+        notes.append(replace(note, voice=1, duration_ticks=min(note.end_tick, next_attack_tick) - note.start_tick))
+    return replace(staff, notes=notes)
+
+
 def get_voice_number(note: Note, instrument: Instrument) -> int:
     if instrument.is_drums:
         return 2 if get_drum(note.pitch_midi).is_played_by_foot else 1

@@ -11,6 +11,7 @@ from scorelark.exporters.xml_elements import Element, add_element
 NOTE_TYPES = {1: "whole", 2: "half", 4: "quarter", 8: "eighth", 16: "16th", 32: "32nd", 64: "64th"}
 ACCIDENTALS = {-2: "flat-flat", -1: "flat", 0: "natural", 1: "sharp", 2: "double-sharp"}
 VOICE_NUMBERS_PER_STAFF = 4
+MAX_SPANNER_NUMBER = 6
 
 
 def add_event(parent: Element, part: WrittenPart, staff: WrittenStaff, voice: Voice, event: Event) -> None:
@@ -59,12 +60,17 @@ def add_notehead(
             add_element(note, "beam", state, {"number": level})
         add_tuplet_notations(note, event)
     for tie_type in tie_types:
-        add_element(get_notations(note), "tied", attributes={"type": tie_type})
+        add_element(get_notations(note), "tied", None, {"type": tie_type, "number": get_tie_number(part, notehead)})
     add_techniques(note, staff, notehead, drum)
     if is_first and not staff.is_tab and (syllable := event.syllable):
         lyric = add_element(note, "lyric", attributes={"number": voice.number})
         add_element(lyric, "syllabic", syllable.word_position)
         add_element(lyric, "text", syllable.text)
+
+
+def get_tie_number(part: WrittenPart, notehead: Notehead) -> int | None:
+    """Number the ties of a transposing part, where alphaTab fails to pair them by pitch."""
+    return notehead.note.pitch_midi % MAX_SPANNER_NUMBER + 1 if part.layout.instrument.transposition_semitones else None
 
 
 def add_pitch(note: Element, notehead: Notehead, drum: Drum | None) -> None:

@@ -11,16 +11,16 @@ HALF_SPACES_PER_STAFF = 8
 TEXT_STYLE = """
     text { font-family: "Libertinus Serif"; }
     g.tabGrp text { font-weight: bold; }
-    g.harm tspan[font-family="Leipzig"] { baseline-shift: 15%; }
+    g.harm tspan[font-family="Leipzig"] { baseline-shift: 9%; }
 """
 HOUSE_STYLE = {
     "font": "Leland",
     "fontFallback": "Leipzig",
     "multiRestStyle": "block",
     "minLastJustification": 0.5,
-    "spacingLinear": 0.27,
-    "spacingNonLinear": 0.57,
-    "spacingStaff": 10,
+    "spacingLinear": 0.39,
+    "spacingNonLinear": 0.52,
+    "spacingStaff": 11,
     "spacingBracketGroup": 10,
     "spacingBraceGroup": 12,
     "harmDist": 3,

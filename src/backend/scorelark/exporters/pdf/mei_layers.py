@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from scorelark.exporters.layout.drum_kit import get_drum
-from scorelark.exporters.layout.events import Event, Notehead, Voice
+from scorelark.exporters.layout.events import Event, Notehead, Tuplet, Voice
 from scorelark.exporters.layout.model import Measure, PartLayout
 from scorelark.exporters.layout.note_marks import Syllable
 from scorelark.exporters.layout.octave_lines import OctaveLine
@@ -35,7 +35,7 @@ class Container:
     tag: str
     start_offset: int
     end_offset: int
-    attributes: dict[str, str | int]
+    attributes: dict[str, str | int | None]
 
 
 def add_layer(
@@ -45,7 +45,7 @@ def add_layer(
     if measure.multi_rest_count:
         add_element(layer, "multiRest", attributes={"num": measure.multi_rest_count})
         return
-    containers = list_containers(voice.events) if shows_rhythm else []
+    containers = list_containers(voice.events, "above" if staff.is_tab else None) if shows_rhythm else []
     open_elements = [(layer, measure.end_offset)]
     for event in voice.events:
         open_elements = [(element, end_offset) for element, end_offset in open_elements if end_offset > event.offset]
@@ -61,20 +61,25 @@ def add_layer(
             add_rest(open_elements[-1][0], event, is_hidden=event.is_hidden)
 
 
-def list_containers(events: Sequence[Event]) -> list[Container]:
+def list_containers(events: Sequence[Event], tuplet_side: str | None) -> list[Container]:
     """Return the beams and tuplets in the order in which they open."""
     containers = []
     beam_start = events[0]
     for event in events:
         if event.tuplet and event.starts_tuplet:
-            tuplet = event.tuplet
-            ratio: dict[str, str | int] = {"num": tuplet.actual_count, "numbase": tuplet.normal_count}
-            containers.append(Container("tuplet", tuplet.start_offset, tuplet.end_offset, ratio))
+            containers.append(build_tuplet(event.tuplet, tuplet_side))
         if event.beams and event.beams[0] == "begin":
             beam_start = event
         elif event.beams and event.beams[0] == "end":
             containers.append(build_beam(beam_start, event))
     return sorted(containers, key=lambda container: (container.start_offset, -container.end_offset))
+
+
+def build_tuplet(tuplet: Tuplet, side: str | None) -> Container:
+    ratio = {"num": tuplet.actual_count, "numbase": tuplet.normal_count}
+    return Container(
+        "tuplet", tuplet.start_offset, tuplet.end_offset, {**ratio, "num.place": side, "bracket.place": side}
+    )
 
 
 def build_beam(first: Event, last: Event) -> Container:

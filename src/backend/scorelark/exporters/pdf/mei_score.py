@@ -16,12 +16,14 @@ from scorelark.exporters.layout.systems import (
     group_parts,
     list_written_staves,
 )
-from scorelark.exporters.layout.voices import lay_out_voices
+from scorelark.exporters.layout.voices import lay_out_voices, merge_voices
 from scorelark.exporters.pdf.mei_layers import add_layer
 from scorelark.exporters.pdf.mei_marks import add_chord_symbols, add_pedal_signs, add_staff_marks, add_tempo_mark
 from scorelark.exporters.xml_elements import Element, add_element
 
 MEI_NAMESPACE = "http://www.music-encoding.org/ns/mei"
+TAB_SPACING = "5vu"
+"""Keeps a TAB staff nearer to its own notation staff than to the next part."""
 BARLINES = {Barline.REGULAR: None, Barline.DOUBLE: "dbl", Barline.FINAL: "end"}
 
 StavesByPartId = dict[str, tuple[WrittenStaff, ...]]
@@ -95,7 +97,7 @@ def add_staff_definition(parent: Element, layout: PartLayout, staff: WrittenStaf
         clef.attrib.update(
             {"glyph.auth": "smufl", "glyph.name": "6stringTabClef" if line_count > 4 else "4stringTabClef"}
         )
-        definition.set("notationtype", "tab.guitar")
+        definition.attrib.update({"notationtype": "tab.guitar", "spacing": TAB_SPACING})
     else:
         add_key_signature(definition, measure.written_key)
         add_time_signature(definition, measure)
@@ -163,11 +165,12 @@ def add_part_staves(
 ) -> None:
     """To save height, the TAB of a full score leaves the rhythm to the staff above it."""
     next_measure = layout.measures[min(get_next_index(measure), len(layout.measures) - 1)]
-    voices_by_staff = [lay_out_voices(layout.instrument, measure, staff) for staff in measure.staves]
     for staff in staves:
-        staff_element = add_element(parent, "staff", attributes={"n": staff.number})
+        source = measure.staves[staff.source_index]
+        voices = lay_out_voices(layout.instrument, measure, merge_voices(source) if staff.is_tab else source)
         # A hidden first voice would force the stems of the second one down.
-        voices = [voice for voice in voices_by_staff[staff.source_index] if not voice.is_hidden]
+        voices = [voice for voice in voices if not voice.is_hidden]
+        staff_element = add_element(parent, "staff", attributes={"n": staff.number})
         for voice in voices:
             add_layer(staff_element, layout, measure, staff, voice, shows_rhythm=not (staff.is_tab and is_full_score))
         if staff.get_clef(next_measure) != staff.get_clef(measure):  # A new clef stands before the barline.

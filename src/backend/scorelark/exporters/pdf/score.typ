@@ -3,7 +3,7 @@
 #let score = json(bytes(sys.inputs.score))
 #let margin = score.page.margin_mm * 1mm
 #let text-height = score.page.height_mm * 1mm - 2 * margin
-#let min-system-gap = 0.35 * score.page.staff_height_mm * 1mm
+#let min-system-gap = if score.is_full_score { 4mm } else { 2mm }
 
 // The systems bring their own side margins.
 #let pad-sides(body) = pad(x: margin, body)
