@@ -26,7 +26,12 @@ export function Banner({ message, title, tone = 'info', icon, action, isFullWidt
   return (
     <View style={[styles.banner, isFullWidth && styles.fullWidth, { backgroundColor }]}>
       <Icon icon={icon ?? TONE_ICONS[tone]} color={tone} size={18} />
-      <View accessible role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={styles.text}>
+      <View
+        accessible
+        role={tone === 'danger' ? 'alert' : 'status'}
+        aria-live="polite"
+        style={styles.text}
+      >
         {title !== undefined && (
           <AppText variant="secondaryStrong" color={tone}>
             {title}

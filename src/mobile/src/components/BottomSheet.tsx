@@ -74,7 +74,12 @@ function SheetPanel({
   return (
     <Animated.View
       onAccessibilityEscape={onClose}
-      style={[styles.panel, isFullHeight && styles.fullHeight, { paddingBottom: bottom }, slideStyle]}
+      style={[
+        styles.panel,
+        isFullHeight && styles.fullHeight,
+        { paddingBottom: bottom },
+        slideStyle,
+      ]}
     >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>

@@ -1,6 +1,12 @@
 import { MIN_TOUCH_TARGET, radii, spacing } from '@scorelark/client-core'
 import type { LucideIcon } from 'lucide-react-native'
-import { ActivityIndicator, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
+import {
+  ActivityIndicator,
+  Pressable,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native'
 import { stateStyles, useTheme, type ColorName } from '../theme'
 import { AppText } from './AppText'
 import { Icon } from './Icon'

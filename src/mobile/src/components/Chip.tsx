@@ -41,7 +41,12 @@ export function Chip({ label, onPress, role = 'button', icon, isSelected, isDisa
 }
 
 const useStyles = createStyles((colors) => ({
-  touchTarget: { justifyContent: 'center', maxWidth: '100%', minHeight: MIN_TOUCH_TARGET, paddingVertical: spacing.xs },
+  touchTarget: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_TARGET,
+    paddingVertical: spacing.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native'
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated'
 import { createStyles } from '../theme'
 import { AppText } from './AppText'
-import { Button } from './Button'
+import { ButtonRow } from './ButtonRow'
 import { ErrorBanner } from './ErrorBanner'
 import { Overlay } from './Overlay'
 
@@ -59,21 +59,21 @@ function DialogPanel({ progress, ...props }: DialogProps & { progress: SharedVal
         </View>
         {props.children}
         <ErrorBanner error={props.error} />
-        <View style={styles.actions}>
-          <Button
-            variant="secondary"
-            label={props.cancelLabel ?? t('actions.cancel')}
-            onPress={props.onCancel}
-            style={styles.action}
-          />
-          <Button
-            variant={props.isDestructive ? 'danger' : 'primary'}
-            label={props.confirmLabel}
-            isLoading={props.isLoading}
-            onPress={props.onConfirm}
-            style={styles.action}
-          />
-        </View>
+        <ButtonRow
+          buttons={[
+            {
+              variant: 'secondary',
+              label: props.cancelLabel ?? t('actions.cancel'),
+              onPress: props.onCancel,
+            },
+            {
+              variant: props.isDestructive ? 'danger' : 'primary',
+              label: props.confirmLabel,
+              isLoading: props.isLoading,
+              onPress: props.onConfirm,
+            },
+          ]}
+        />
       </ScrollView>
     </Animated.View>
   )
@@ -90,6 +90,4 @@ const useStyles = createStyles((colors) => ({
   },
   content: { gap: spacing.lg, padding: spacing.xl },
   text: { gap: spacing.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm, marginTop: spacing.xs },
-  action: { flexGrow: 1, flexShrink: 1 },
 }))

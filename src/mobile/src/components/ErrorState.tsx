@@ -14,7 +14,12 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const { t } = useTranslation(['shared', 'mobile'])
   if (!useIsOnline()) {
     return (
-      <StateView icon={WifiOff} tone="warning" title={t('offline.title')} message={t('mobile:offline.notCached')} />
+      <StateView
+        icon={WifiOff}
+        tone="warning"
+        title={t('offline.title')}
+        message={t('mobile:offline.notCached')}
+      />
     )
   }
   return (

@@ -28,7 +28,10 @@ export function ListRow(props: ListRowProps) {
       {props.leading}
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'textMuted'} size={22} />}
       <View style={styles.text}>
-        <AppText variant={subtitle ? 'bodyStrong' : 'body'} color={isDestructive ? 'danger' : 'text'}>
+        <AppText
+          variant={subtitle ? 'bodyStrong' : 'body'}
+          color={isDestructive ? 'danger' : 'text'}
+        >
           {title}
         </AppText>
         {Boolean(subtitle) && (
@@ -47,7 +50,11 @@ export function ListRow(props: ListRowProps) {
       aria-checked={props.isChecked}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed, isDisabled && stateStyles.disabled]}
+      style={({ pressed }) => [
+        styles.row,
+        pressed && styles.pressed,
+        isDisabled && stateStyles.disabled,
+      ]}
     >
       {content}
     </Pressable>

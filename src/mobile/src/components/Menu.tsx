@@ -11,10 +11,16 @@ export type MenuItem = ListRowProps & { onPress: () => void }
 /** A "More actions" button. An item runs once the sheet has closed, so it may open another modal. */
 export function Menu({ title, items }: { title: string; items: MenuItem[] }) {
   const { t } = useTranslation()
-  const [state, setState] = useState<{ isOpen: boolean; selectedItem?: MenuItem }>({ isOpen: false })
+  const [state, setState] = useState<{ isOpen: boolean; selectedItem?: MenuItem }>({
+    isOpen: false,
+  })
   return (
     <>
-      <IconButton icon={Ellipsis} label={t('actions.more')} onPress={() => setState({ isOpen: true })} />
+      <IconButton
+        icon={Ellipsis}
+        label={t('actions.more')}
+        onPress={() => setState({ isOpen: true })}
+      />
       <BottomSheet
         isVisible={state.isOpen}
         title={title}
@@ -23,7 +29,11 @@ export function Menu({ title, items }: { title: string; items: MenuItem[] }) {
       >
         <List>
           {items.map((item) => (
-            <ListRow key={item.title} {...item} onPress={() => setState({ isOpen: false, selectedItem: item })} />
+            <ListRow
+              key={item.title}
+              {...item}
+              onPress={() => setState({ isOpen: false, selectedItem: item })}
+            />
           ))}
         </List>
       </BottomSheet>

@@ -8,6 +8,12 @@ export function OfflineBanner({ title, message }: { title?: string; message?: st
   const { t } = useTranslation('mobile')
   if (useIsOnline()) return null
   return (
-    <Banner isFullWidth tone="warning" icon={WifiOff} title={title} message={message ?? t('offline.default')} />
+    <Banner
+      isFullWidth
+      tone="warning"
+      icon={WifiOff}
+      title={title}
+      message={message ?? t('offline.default')}
+    />
   )
 }

@@ -1,7 +1,12 @@
 import { radii } from '@scorelark/client-core'
 import { useEffect } from 'react'
 import type { DimensionValue } from 'react-native'
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated'
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated'
 import { useTheme } from '../theme'
 
 const MIN_OPACITY = 0.4
@@ -22,5 +27,7 @@ export function Skeleton({ width = '100%', height, radius = radii.control }: Ske
     opacity.set(withRepeat(fade, REPEAT_FOREVER, true))
   }, [opacity])
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }))
-  return <Animated.View style={[{ width, height, borderRadius: radius, backgroundColor }, pulseStyle]} />
+  return (
+    <Animated.View style={[{ width, height, borderRadius: radius, backgroundColor }, pulseStyle]} />
+  )
 }

@@ -28,7 +28,13 @@ export function Stepper({ label, value, min, max, step = 1, valueText, onChange 
         isDisabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <AppText aria-live="polite" variant="bodyStrong" align="center" isTabular style={styles.value}>
+      <AppText
+        aria-live="polite"
+        variant="bodyStrong"
+        align="center"
+        isTabular
+        style={styles.value}
+      >
         {valueText ?? value}
       </AppText>
       <IconButton

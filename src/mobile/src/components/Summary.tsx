@@ -14,7 +14,7 @@ export interface SummaryProps {
 export function Summary({ icon, title, subtitle }: SummaryProps) {
   return (
     <View style={styles.summary}>
-      <IconTile icon={icon} size={44} />
+      <IconTile icon={icon} />
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={3}>
           {title}

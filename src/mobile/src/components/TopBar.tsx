@@ -24,12 +24,22 @@ export function TopBar({ title, subtitle, headerLeft = <BackButton />, headerRig
       {headerLeft}
       <View style={styles.titles}>
         {Boolean(title) && (
-          <AppText role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+          <AppText
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}
         {Boolean(subtitle) && (
-          <AppText variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         )}

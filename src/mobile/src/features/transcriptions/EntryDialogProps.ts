@@ -1,0 +1,5 @@
+export interface EntryDialogProps {
+  entry: { id: string; title: string }
+  isVisible: boolean
+  onClose: () => void
+}
