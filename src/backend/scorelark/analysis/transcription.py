@@ -7,6 +7,7 @@ from statistics import fmean
 
 from scorelark.analysis.drums.detection import detect_drums
 from scorelark.analysis.inference import ProgressCallback, ignore_progress
+from scorelark.analysis.music_detection.detection import predict_music_probability
 from scorelark.analysis.notes.activations import NoteActivations
 from scorelark.analysis.notes.detection import detect_notes
 from scorelark.analysis.parts.building import build_drum_parts, build_player_parts
@@ -23,6 +24,7 @@ from scorelark.domain.instruments import INSTRUMENTS
 from scorelark.domain.options import TranscriptionOptions
 from scorelark.domain.performance import PerformedPart
 
+MIN_MUSIC_PROBABILITY = 0.5
 NOTE_TIME_FRACTION = 0.5
 DRUM_TIME_FRACTION = 0.1
 
@@ -43,7 +45,11 @@ def transcribe_parts(
     """Raises `EngineError` with `NO_MUSIC_DETECTED` if there is no music, or none by the named instruments."""
     spectrogram = compute_spectrogram(downmix_to_mono(samples, SPECTROGRAM_SAMPLE_RATE))
     detection = detect_notes(spectrogram, lambda fraction: report_progress(NOTE_TIME_FRACTION * fraction))
-    parts, group_masks = build_drum_parts(detect_drums(samples)), None
+    drum_hits = detect_drums(samples)
+    if (probability := predict_music_probability(spectrogram, detection.notes + drum_hits)) < MIN_MUSIC_PROBABILITY:
+        message = f"musicProbability={probability:.2f} is below minimum={MIN_MUSIC_PROBABILITY}"
+        raise EngineError(EngineErrorCode.NO_MUSIC_DETECTED, message)
+    parts, group_masks = build_drum_parts(drum_hits), None
     report_progress(NOTE_TIME_FRACTION + DRUM_TIME_FRACTION)
     constraints = build_constraints(options)
     candidate_notes = collect_candidate_notes(detection, spectrogram)

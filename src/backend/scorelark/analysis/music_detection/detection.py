@@ -1,0 +1,61 @@
+"""Classification of a whole recording as music or not."""
+
+from collections.abc import Sequence
+
+import numpy as np
+from scipy.special import expit
+
+from scorelark.analysis.inference import FloatArray, run_network
+from scorelark.analysis.music_detection.features import EPSILON, compute_window_features
+from scorelark.analysis.spectrogram import FRAME_RATE, Spectrogram, expand_magnitudes
+from scorelark.domain.performance import PerformedNote
+
+NETWORK_NAME = "music_detection"
+WINDOW_SEC = 6
+WINDOW_FRAMES = round(WINDOW_SEC * FRAME_RATE)
+PASSAGE_WINDOW_COUNT = 4
+"""A long speech has single windows that sound like music, but not this many in a row."""
+MAX_WINDOW_LOGIT = 10
+MIN_WINDOW_LOGIT = -4
+SILENT_LEVEL_DROP = 1.0
+"""In log magnitude, about 26 dB."""
+MUSIC_PRIOR_LOGIT = 2.0
+"""Most recordings that users send are music, but only half of the training examples are."""
+MIN_TRANSCRIBED_FRACTION = 0.4
+UNTRANSCRIBED_PENALTY = 8.0
+"""A machine may have a pitch and a pulse, but the note and drum networks find little in it."""
+RELEASE_SEC = 0.1
+
+
+def predict_music_probability(spectrogram: Spectrogram, notes: Sequence[PerformedNote]) -> float:
+    """Return the probability that the most musical passage is music, given the detected `notes` and drum hits."""
+    log_magnitudes = spectrogram.log_magnitudes
+    levels = log_magnitudes.max(axis=(1, 2))
+    windows = split_windows(levels)
+    features = np.array([compute_window_features(log_magnitudes[window]) for window in windows])
+    [logits] = run_network(NETWORK_NAME, features=features)
+    transcribed_fractions = measure_transcribed_fractions(levels, notes, windows)
+    logits -= UNTRANSCRIBED_PENALTY * (1 - transcribed_fractions / MIN_TRANSCRIBED_FRACTION).clip(min=0)
+    window_count = min(PASSAGE_WINDOW_COUNT, len(windows))
+    clipped_logits = (logits + MUSIC_PRIOR_LOGIT).clip(MIN_WINDOW_LOGIT, MAX_WINDOW_LOGIT)
+    return float(expit(np.convolve(clipped_logits, np.ones(window_count), "valid").max() / window_count))
+
+
+def split_windows(levels: FloatArray) -> list[slice]:
+    """Cover the frames with windows that overlap by about half, and leave out the silent ones."""
+    last_start = max(0, len(levels) - WINDOW_FRAMES)
+    starts = np.linspace(0, last_start, 1 + int(np.ceil(2 * last_start / WINDOW_FRAMES))).astype(int)
+    windows = [slice(start, start + WINDOW_FRAMES) for start in starts]
+    min_level = levels.max() - SILENT_LEVEL_DROP
+    return [window for window in windows if levels[window].max() >= min_level]
+
+
+def measure_transcribed_fractions(
+    levels: FloatArray, notes: Sequence[PerformedNote], windows: Sequence[slice]
+) -> FloatArray:
+    """Return the fraction of each window's sound that coincides with a note."""
+    is_transcribed = np.zeros(len(levels), bool)
+    for note in notes:
+        is_transcribed[int(note.start_sec * FRAME_RATE) : int((note.end_sec + RELEASE_SEC) * FRAME_RATE)] = True
+    weights = expand_magnitudes(levels) + EPSILON
+    return np.array([np.average(is_transcribed[window], weights=weights[window]) for window in windows], np.float32)
