@@ -4,10 +4,13 @@ from collections import Counter
 from collections.abc import Sequence
 from typing import NamedTuple
 
+import numpy as np
+
 from scorelark.arrangement.simplification import choose_slot_steps
 from scorelark.arrangement.song_grid import STEPS_PER_BEAT, GridNote, SongGrid
 from scorelark.domain.options import Difficulty
 from scorelark.domain.performance import PerformedNote
+from scorelark.domain.viterbi import find_cheapest_path
 
 KICK, SNARE, CLOSED_HI_HAT, PEDAL_HI_HAT, CRASH, RIDE = 36, 38, 42, 44, 49, 51
 FILL_KEYS = (SNARE, 50, 47, 43)
@@ -16,6 +19,9 @@ TOM_KEYS = frozenset({41, 43, 45, 47, 48, 50})
 EASY_KIT_KEYS = {35: KICK, 37: SNARE, 40: SNARE, 46: CLOSED_HI_HAT, RIDE: CLOSED_HI_HAT, 59: CLOSED_HI_HAT}
 GHOST_NOTE_VELOCITY_FRACTION = 0.55
 NEIGHBOR_MEASURE_COUNT = 2
+UNHEARD_HIT_COST = 0.6
+GROOVE_CHANGE_COST = 8.0
+"""The unit of both costs is a heard hit that the groove leaves out."""
 PHRASE_MEASURE_COUNT = 8
 MIN_HI_HAT_INTERVAL_SEC = {Difficulty.EASY: 0.28, Difficulty.MEDIUM: 0.18, Difficulty.FULL: 0.14}
 HIT_STEP_COUNT = 2
@@ -28,12 +34,11 @@ class Hit(NamedTuple):
 
 
 def regularize_groove(notes: Sequence[PerformedNote], grid: SongGrid, difficulty: Difficulty) -> list[GridNote]:
-    """Keep the hits that recur in the neighbouring measures. Medium also keeps the crashes and the fills."""
+    """Play one groove through each section. Medium also keeps the crashes and the fills."""
     patterns = collect_patterns(notes, grid, difficulty)
     arranged_notes = []
-    for index, (measure, pattern) in enumerate(zip(grid.measures, patterns, strict=True)):
-        window = patterns[max(0, index - NEIGHBOR_MEASURE_COUNT) : index + NEIGHBOR_MEASURE_COUNT + 1]
-        hits = find_recurring_hits([neighbor for neighbor in window if neighbor])
+    for measure, pattern, groove in zip(grid.measures, patterns, choose_grooves(patterns), strict=True):
+        hits = groove
         is_break = 2 * len(pattern) < len(hits) or not hits
         has_fill = any(hit.key in TOM_KEYS for hit in pattern - hits)
         if is_break or (has_fill and difficulty is not Difficulty.EASY):
@@ -60,6 +65,21 @@ def collect_patterns(notes: Sequence[PerformedNote], grid: SongGrid, difficulty:
         {Hit(step - measure.start, key) for step in measure[::slot_steps] for key in keys_by_step.get(step, ())}
         for measure in grid.measures
     ]
+
+
+def choose_grooves(patterns: Sequence[set[Hit]]) -> list[set[Hit]]:
+    """Return the groove of each measure: the hits that recur somewhere, changing only when the drummer does."""
+    windows = [
+        patterns[max(0, index - NEIGHBOR_MEASURE_COUNT) : index + NEIGHBOR_MEASURE_COUNT + 1]
+        for index in range(len(patterns))
+    ]
+    grooves = [find_recurring_hits([pattern for pattern in window if pattern]) for window in windows]
+    grooves = list({frozenset(groove): groove for groove in grooves}.values())
+    misfits = [
+        [len(pattern - groove) + UNHEARD_HIT_COST * len(groove - pattern) for groove in grooves] for pattern in patterns
+    ]
+    path = find_cheapest_path(np.array(misfits), GROOVE_CHANGE_COST * (1 - np.identity(len(grooves))))
+    return [grooves[index] for index in path]
 
 
 def find_recurring_hits(patterns: Sequence[set[Hit]]) -> set[Hit]:

@@ -10,13 +10,16 @@ from scorelark.domain.options import Difficulty
 from scorelark.domain.performance import PerformedNote
 from scorelark.domain.viterbi import find_cheapest_path
 
-SHORTEST_NOTE_SEC = {Difficulty.EASY: 0.17, Difficulty.MEDIUM: 0.135, Difficulty.FULL: 0.085}
+SHORTEST_NOTE_SEC = {Difficulty.EASY: 0.17, Difficulty.MEDIUM: 0.155, Difficulty.FULL: 0.085}
 MAX_EASY_BEAT_SEC = 0.9
 """In a slower song even an easy arrangement has sixteenths, because the tune moves in them."""
 TRIPLET_STEPS = STEPS_PER_BEAT // 3
 TRIPLET_TOLERANCE_BEATS = 0.07
 CANDIDATE_SLOT_OFFSETS = (-1, 0, 1, 2)
-TIMING_DEVIATION_SEC = 0.05
+TIMING_DEVIATION_SEC = 0.065
+TYPICAL_NOTE_SEC = 0.3
+MAX_NOTE_WEIGHT = 2
+"""A long note resists displacement up to this many times more than a short one."""
 WEAK_SLOT_COST = 1.2
 """For an onset between the eighths."""
 SYNCOPATION_COST = 1.5
@@ -61,7 +64,8 @@ def choose_start_steps(notes: Sequence[PerformedNote], grid: SongGrid, slot_step
     steps = slot_steps * (exact_steps // slot_steps + CANDIDATE_SLOT_OFFSETS).astype(int)
     errors_sec = (steps - exact_steps) / STEPS_PER_BEAT * grid.beat_sec
     is_weak = steps % grid.eighth_steps > 0
-    state_costs = np.abs(errors_sec) / TIMING_DEVIATION_SEC + WEAK_SLOT_COST * is_weak
+    weights = np.sqrt([[note.duration_sec / TYPICAL_NOTE_SEC] for note in notes]).clip(1, MAX_NOTE_WEIGHT)
+    state_costs = weights * np.abs(errors_sec) / TIMING_DEVIATION_SEC + WEAK_SLOT_COST * is_weak
     intervals = steps[1:, None, :] - steps[:-1, :, None]
     omission_costs = OMISSION_COST_PER_SEC * np.diff([note.start_sec for note in notes])[:, None, None]
     transition_costs = np.where(intervals < 0, np.inf, omission_costs * (intervals == 0))

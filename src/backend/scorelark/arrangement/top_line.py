@@ -14,6 +14,7 @@ MAX_SKIPPED_NOTE_COUNT = 32
 
 # A note at the top of its surroundings gains 1.
 DEPTH_COST_PER_SEMITONE = 1 / 11
+SOFTNESS_COST = 0.025
 MIN_NOTE_GAIN = -0.45
 STEP_GAIN = 0.5
 FREE_LEAP_SEMITONES = 5
@@ -69,15 +70,17 @@ def remove_accompaniment(notes: Sequence[PerformedNote]) -> list[PerformedNote]:
 
 
 def compute_note_gains(notes: Sequence[PerformedNote]) -> list[float]:
-    """Rate each note by its depth below the line on both sides of it, so that a descending run keeps its value."""
+    """Rate each note by its loudness, and by its depth below the line on both sides, which spares a descending run."""
     starts_sec = [note.start_sec for note in notes]
     pitches = [note.pitch_midi for note in notes]
     gains = []
     for index, note in enumerate(notes):
-        earlier_top = max(pitches[bisect_left(starts_sec, note.start_sec - REGISTER_WINDOW_SEC) : index + 1])
-        later_top = max(pitches[index : bisect_right(starts_sec, note.start_sec + REGISTER_WINDOW_SEC)])
-        depth = (earlier_top + later_top) / 2 - note.pitch_midi
-        gains.append(max(MIN_NOTE_GAIN, note.confidence - DEPTH_COST_PER_SEMITONE * depth))
+        first_index = bisect_left(starts_sec, note.start_sec - REGISTER_WINDOW_SEC)
+        end_index = bisect_right(starts_sec, note.start_sec + REGISTER_WINDOW_SEC)
+        depth = (max(pitches[first_index : index + 1]) + max(pitches[index:end_index])) / 2 - note.pitch_midi
+        softness = max(other.velocity for other in notes[first_index:end_index]) - note.velocity
+        cost = DEPTH_COST_PER_SEMITONE * depth + SOFTNESS_COST * softness * (depth > 0)
+        gains.append(max(MIN_NOTE_GAIN, note.confidence - cost))
     return gains
 
 

@@ -15,7 +15,7 @@ from scorelark.notation.subdivisions import EIGHTH_TICKS, get_beat_ticks, is_tup
 LENGTHENING_COST = 0.75
 SHORTENING_COST = 1.3
 REST_COST = 0.25
-OFFBEAT_REST_COST = 0.3
+OFFBEAT_REST_COST = 0.42
 TIE_COST = 0.4
 FRAGMENT_COST = 0.5
 """The cost of a rest or a tied note that is shorter than an eighth."""

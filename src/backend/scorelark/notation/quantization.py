@@ -13,11 +13,18 @@ from statistics import median
 import numpy as np
 from numpy.typing import NDArray
 
+from scorelark.domain.instruments import Family, Mode
 from scorelark.domain.revision import Note, Revision
 from scorelark.domain.timeline import TempoMap
 from scorelark.domain.viterbi import FloatArray, find_cheapest_path
 from scorelark.notation.grouping import list_performed_chords
-from scorelark.notation.subdivisions import SWING_DELAY_BEATS, Subdivision, get_beat_ticks, list_subdivisions
+from scorelark.notation.subdivisions import (
+    SIXTEENTH_TICKS,
+    SWING_DELAY_BEATS,
+    Subdivision,
+    get_beat_ticks,
+    list_subdivisions,
+)
 
 IntArray = NDArray[np.integer]
 
@@ -27,6 +34,8 @@ PRIOR_BEAT_COUNT = 8
 PRIOR_ONSET_COUNT = 10
 """The weight of the prior timing deviation and of a zero lag, in observed onsets."""
 TIMING_DEVIATION_SEC = 0.022
+SUNG_TIMING_DEVIATION_SEC = 0.1
+"""Consonants blur a singer's attacks, and singers phrase around the beat."""
 TIMING_DEVIATION_BEATS = 0.02
 DEVIATION_GAIN = 1.2
 """The timing deviation of a part, relative to its mean absolute timing error."""
@@ -36,6 +45,8 @@ ERROR_CORRELATION = 0.3
 DEGREES_OF_FREEDOM = 6
 """Timing errors follow Student's t-distribution, so one late note does not force a finer subdivision."""
 SYNCOPATION_COST = 1.3
+LATE_ENTRY_COST = 1.5
+"""For a beat whose first onset is just after it, which takes a short rest or tie to write."""
 TUPLET_CHANGE_COST = 1.0
 CHORD_MERGE_COST = 2.0
 NOTE_LOSS_COST = 7.0
@@ -61,16 +72,16 @@ class PlayingStyle:
     deviation_scale: float = 1
 
 
-def quantize_onsets(notes: Sequence[Note], revision: Revision, is_monophonic: bool) -> list[Note]:
+def quantize_onsets(notes: Sequence[Note], revision: Revision, family: Family, max_polyphony: int) -> list[Note]:
     """Set `start_tick` on the notes of one part, within the measures of `revision`."""
-    if is_monophonic:
+    if max_polyphony == 1:
         chords = [[note] for note in sorted(notes, key=lambda note: note.start_sec)]
     else:
         chords = list_performed_chords(notes)
     subdivisions = list_subdivisions(revision)
     onsets_sec = [median(note.start_sec for note in chord) for chord in chords]
-    candidates = list_candidates(onsets_sec, subdivisions, revision)
-    merge_costs = np.array([compute_merge_cost(*pair, is_monophonic) for pair in pairwise(chords)])
+    candidates = list_candidates(onsets_sec, subdivisions, revision, get_timing_deviation(family, revision.mode))
+    merge_costs = np.array([compute_merge_cost(*pair, max_polyphony) for pair in pairwise(chords)])
     style = PlayingStyle(np.array([subdivision.probability for subdivision in subdivisions]))
     path = choose_candidates(candidates, subdivisions, merge_costs, style)
     for _ in range(ADAPTATION_COUNT):
@@ -80,13 +91,21 @@ def quantize_onsets(notes: Sequence[Note], revision: Revision, is_monophonic: bo
     return [replace(note, start_tick=tick) for chord, tick in zip(chords, ticks, strict=True) for note in chord]
 
 
-def compute_merge_cost(first_chord: list[Note], second_chord: list[Note], is_monophonic: bool) -> float:
-    """Return the cost of writing two consecutive onsets at the same tick."""
+def get_timing_deviation(family: Family, mode: Mode) -> float:
+    """Return the expected timing error in seconds. An arrangement is written on the grid for any instrument."""
+    is_sung = family is Family.VOICE and mode is not Mode.ARRANGEMENT
+    return SUNG_TIMING_DEVIATION_SEC if is_sung else TIMING_DEVIATION_SEC
+
+
+def compute_merge_cost(first_chord: list[Note], second_chord: list[Note], max_polyphony: int) -> float:
+    """Return the cost of writing two consecutive onsets at the same tick. On a violin that invents a double stop."""
     has_common_pitch = {note.pitch_midi for note in first_chord} & {note.pitch_midi for note in second_chord}
-    return NOTE_LOSS_COST if is_monophonic or has_common_pitch else CHORD_MERGE_COST
+    return NOTE_LOSS_COST if max_polyphony <= 2 or has_common_pitch else CHORD_MERGE_COST
 
 
-def list_candidates(onsets_sec: list[float], subdivisions: list[Subdivision], revision: Revision) -> Candidates:
+def list_candidates(
+    onsets_sec: list[float], subdivisions: list[Subdivision], revision: Revision, deviation_sec: float
+) -> Candidates:
     tempo_map, beat_ticks = TempoMap(revision.beats), get_beat_ticks(revision)
     exact_ticks = np.array([tempo_map.convert_to_ticks(onset_sec) for onset_sec in onsets_sec])[:, None]
     subdivision_indices = np.tile(np.arange(len(subdivisions)).repeat(2), (len(onsets_sec), 1))
@@ -99,7 +118,7 @@ def list_candidates(onsets_sec: list[float], subdivisions: list[Subdivision], re
     is_swung = revision.is_swing & (slot_counts == 2) & (ticks % beat_ticks > 0)
     errors_beats = (exact_ticks - ticks) / beat_ticks - SWING_DELAY_BEATS * is_swung
     beat_lengths_sec = np.diff(tempo_map.times_sec).take((exact_ticks // beat_ticks).astype(int), mode="clip")
-    deviations_sec = np.hypot(TIMING_DEVIATION_SEC, TIMING_DEVIATION_BEATS * beat_lengths_sec)
+    deviations_sec = np.hypot(deviation_sec, TIMING_DEVIATION_BEATS * beat_lengths_sec)
     return Candidates(
         subdivision_indices,
         slot_counts,
@@ -118,6 +137,8 @@ def choose_candidates(
     # The first onset of a beat pays for all of its other slots, and each further onset is refunded one.
     beat_costs = -np.log(style.subdivision_probabilities)[candidates.subdivision_indices]
     beat_costs += empty_slot_costs * (candidates.slot_counts - 1)
+    offsets_ticks = candidates.ticks % candidates.beat_ticks
+    beat_costs += LATE_ENTRY_COST * ((offsets_ticks > 0) & (offsets_ticks <= SIXTEENTH_TICKS))
 
     intervals_ticks = compute_pairwise_differences(candidates.ticks)
     is_same_beat = compute_pairwise_differences(candidates.ticks // candidates.beat_ticks) == 0

@@ -34,7 +34,7 @@ def notate_part_rhythm(part: Part, notes: Sequence[Note], revision: Revision) ->
     # Chords that are already written, such as those of an edit or a merge, stay whatever the instrument.
     written_chords = list_written_chords(note for note in notes if note.duration_ticks)
     max_polyphony = max([instrument.max_polyphony, *map(len, written_chords)])
-    notes = quantize_onsets(notes, revision, is_monophonic=max_polyphony == 1)
+    notes = quantize_onsets(notes, revision, instrument.family, max_polyphony)
     notes = [note for chord in list_written_chords(notes) for note in limit_chord(chord, max_polyphony)]
     if instrument.is_drums:
         return notate_drum_hits(notes, get_beat_ticks(revision))

@@ -54,6 +54,8 @@ def choose_spelling(note: Note, revision: Revision, next_pitches: Sequence[int] 
         for pitch in next_pitches
         if abs(pitch - note.pitch_midi) == 1
     ]
+    if default_fifths in resolving_fifths:  # The key and the line outvote the chord, as in an augmented sixth.
+        chord_tone_fifths = ()
     for fifths in (*chord_tone_fifths, *resolving_fifths, default_fifths):
         is_enharmonic = (fifths - default_fifths) % 12 == 0
         if is_enharmonic and fifths - key.fifths in CHROMATIC_OFFSETS and fifths in SINGLE_ACCIDENTAL_FIFTHS:
@@ -68,7 +70,7 @@ def find_fifths_in_key(pitch_midi: int, key: Key) -> int:
 @lru_cache(maxsize=1024)
 def list_chord_tone_fifths(symbol: str) -> tuple[int, ...]:
     chord = parse_chord_symbol(symbol)
-    if chord is None:
+    if chord is None or chord.quality == "dim7":  # Any of its four tones can be named as the root.
         return ()
     intervals = [interval for interval in QUALITY_INTERVALS[chord.quality] if interval in FIFTHS_BY_INTERVAL]
     return tuple(convert_name_to_fifths(chord.root) + FIFTHS_BY_INTERVAL[interval] for interval in intervals)

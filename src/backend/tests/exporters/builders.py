@@ -13,6 +13,7 @@ from scorelark.domain.options import ExportFormat, ExportOptions
 from scorelark.domain.pitch import Key, parse_pitch
 from scorelark.domain.revision import Beat, Chord, KeyChange, MeterChange, Note, Part, PedalMark, Revision
 from scorelark.exporters.export import export_revision
+from scorelark.notation.drums import get_drum_voice
 from scorelark.notation.fingering import assign_strings
 
 HOSTILE_TITLE = "Für Élise <&> #1 $x 桜"
@@ -63,6 +64,8 @@ def build_exact_revision(notes_by_instrument, meter="4/4", tempo_bpm=120, fifths
         part_notes = [
             replace(note, part_id=part.id) for note in (parse_notes(content) if isinstance(content, str) else content)
         ]
+        if part.instrument == "drums":
+            part_notes = [replace(note, voice=get_drum_voice(note.pitch_midi)) for note in part_notes]
         notes += assign_strings(part_notes, get_part_fretboard(part)) if part.has_tab else part_notes
     notes = [
         replace(

@@ -16,6 +16,10 @@ def test_detached_quarters_are_written_without_rests():
     assert format_lengths(notate_parts(part).notes) == "1 1 1 1"
 
 
+def test_a_short_note_before_a_silence_fills_its_beat():
+    assert format_lengths(build_revision({"violin": "C5:0.5 r:1 E5:0.5 G5:2"}).notes) == "1 1/2 2"
+
+
 def test_a_real_silence_is_written_as_a_rest():
     assert format_lengths(build_revision({"trumpet": "C5:1 r:1 E5:2"}).notes) == "1 2"
 

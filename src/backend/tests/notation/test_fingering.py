@@ -30,6 +30,18 @@ def test_a_pentatonic_run_stays_in_one_position():
     assert {fret for _, fret in list_string_frets(revision.notes)} == {5, 7, 8}
 
 
+def test_the_notes_of_a_ringing_arpeggio_get_a_string_each():
+    revision = build_revision({"acoustic_guitar": ["A3:4", "r:1 B3:3", "r:2 E4:2"]})
+
+    assert len({string for string, _ in list_string_frets(revision.notes)}) == 3
+
+
+def test_a_melody_stays_within_reach_of_a_held_bass_note():
+    revision = build_revision({"acoustic_guitar": ["G2:2", "r:1 G4 B4 D5"]})
+
+    assert list_string_frets(revision.notes)[:2] == [(6, 3), (1, 3)]
+
+
 def test_of_two_notes_that_need_the_same_string_one_stays():
     assert len(build_revision({"acoustic_guitar": "E2+F2:4"}).notes) == 1
 

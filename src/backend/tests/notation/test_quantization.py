@@ -43,6 +43,18 @@ def test_a_singer_who_lags_behind_the_beat_is_written_on_it():
     assert {note.start_tick % 240 for note in notate_parts(part).notes} == {0}
 
 
+def test_the_loose_timing_of_a_singer_gives_no_sixteenths():
+    part = delay_notes(build_performed_part("vocals", "C4:1 D4 E4 F4 " * 4), [0.09, 0, -0.08, 0.02] * 4)
+
+    assert {note.start_tick % 480 for note in notate_parts(part).notes} == {0}
+
+
+def test_a_quick_violin_ornament_is_not_written_as_a_double_stop():
+    notes = build_revision({"violin": "G4:1 D5:0.14 C5:2.86"}).notes
+
+    assert len({note.start_tick for note in notes}) == 3
+
+
 def test_identical_bars_of_sixteenth_triplets_are_written_identically():
     part = build_performed_part("piano", "C4:0.166667 E4 G4 C5 G4 E4 " * 12, tempo_bpm=72)
 

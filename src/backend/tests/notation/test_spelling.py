@@ -49,3 +49,9 @@ def test_a_passing_modulation_keeps_the_key_signature():
     revision = build_revision({"violin": C_MAJOR_SCALE * 2 + D_FLAT_MAJOR_SCALE + C_MAJOR_SCALE * 2})
 
     assert revision.key_changes == (KeyChange(0, Key()),)
+
+
+def test_the_name_of_a_diminished_seventh_chord_does_not_respell_a_leading_note():
+    revision = build_revision({"flute": "B4:2 F5"}, key=Key(-3), chords={0: "Fdim7"})
+
+    assert revision.notes[0].spelling == "B"

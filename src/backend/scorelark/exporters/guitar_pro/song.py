@@ -16,11 +16,12 @@ from scorelark.exporters.channels import CHANNELS_PER_PORT, Channel, assign_chan
 from scorelark.exporters.chord_diagrams import find_chord_diagram
 from scorelark.exporters.guitar_pro.beats import build_beat, build_chord, convert_to_ascii
 from scorelark.exporters.guitar_pro.tracks import TrackSource, split_into_tracks
-from scorelark.exporters.layout.metric_grid import EIGHTH_TICKS, build_metric_grid
+from scorelark.exporters.layout.metric_grid import build_metric_grid
 from scorelark.exporters.layout.model import Measure, PartLayout
 from scorelark.exporters.layout.score import lay_out_score
 from scorelark.exporters.layout.systems import find_chord_part
 from scorelark.exporters.layout.voices import build_exact_rests, lay_out_voices
+from scorelark.notation.subdivisions import EIGHTH_TICKS
 
 FORMAT_VERSION = (5, 1, 0)
 MAX_TRACK_NAME_LENGTH = 40

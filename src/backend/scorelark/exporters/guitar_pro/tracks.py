@@ -6,8 +6,8 @@ from itertools import count, groupby
 
 from scorelark.domain.instruments import INSTRUMENTS
 from scorelark.domain.revision import Note, Part, Revision, StringFret
-from scorelark.exporters.layout.score import group_notes_by_part
 from scorelark.exporters.overlaps import get_written_resource, shorten_overlapping_notes
+from scorelark.notation.grouping import group_notes
 
 MAX_STRING_COUNT = 7
 DRUM_TUNING = (0,) * 6
@@ -29,7 +29,7 @@ class TrackSource:
 
 def split_into_tracks(revision: Revision) -> list[TrackSource]:
     """Return a track per staff, and further tracks for any notes that find no free string."""
-    notes_by_part_id = group_notes_by_part(revision)
+    notes_by_part_id = group_notes(revision.notes, lambda note: note.part_id)
     sources: list[TrackSource] = []
     for part in revision.parts:
         instrument = INSTRUMENTS[part.instrument]

@@ -5,7 +5,8 @@ from itertools import groupby, pairwise
 
 from scorelark.domain.meter import TICKS_PER_QUARTER
 from scorelark.exporters.layout.events import BeamState, Event
-from scorelark.exporters.layout.metric_grid import EIGHTH_TICKS, MetricGrid
+from scorelark.exporters.layout.metric_grid import MetricGrid
+from scorelark.notation.subdivisions import EIGHTH_TICKS
 
 
 def assign_beams(events: Sequence[Event], grid: MetricGrid) -> None:

@@ -12,13 +12,12 @@ class Drum:
     position: WrittenPitch
     """As if the staff had a treble clef."""
     notehead: Literal["normal", "x", "diamond", "triangle"] = "normal"
-    is_played_by_foot: bool = False
     is_open: bool = False
 
 
 DRUMS = {
-    35: Drum("Acoustic Bass Drum", WrittenPitch("E", 4), is_played_by_foot=True),
-    36: Drum("Bass Drum", WrittenPitch("F", 4), is_played_by_foot=True),
+    35: Drum("Acoustic Bass Drum", WrittenPitch("E", 4)),
+    36: Drum("Bass Drum", WrittenPitch("F", 4)),
     37: Drum("Side Stick", WrittenPitch("C", 5), "x"),
     38: Drum("Snare", WrittenPitch("C", 5)),
     39: Drum("Hand Clap", WrittenPitch("B", 4), "x"),
@@ -26,7 +25,7 @@ DRUMS = {
     41: Drum("Low Floor Tom", WrittenPitch("G", 4)),
     42: Drum("Closed Hi-Hat", WrittenPitch("G", 5), "x"),
     43: Drum("Floor Tom", WrittenPitch("A", 4)),
-    44: Drum("Pedal Hi-Hat", WrittenPitch("D", 4), "x", is_played_by_foot=True),
+    44: Drum("Pedal Hi-Hat", WrittenPitch("D", 4), "x"),
     45: Drum("Low Tom", WrittenPitch("B", 4)),
     46: Drum("Open Hi-Hat", WrittenPitch("G", 5), "x", is_open=True),
     47: Drum("Mid Tom", WrittenPitch("D", 5)),

@@ -5,9 +5,8 @@ from dataclasses import dataclass
 from functools import cache
 from itertools import accumulate
 
-from scorelark.domain.meter import TICKS_PER_QUARTER, TimeSignature
-
-EIGHTH_TICKS = TICKS_PER_QUARTER // 2
+from scorelark.domain.meter import TimeSignature
+from scorelark.notation.subdivisions import EIGHTH_TICKS
 
 
 @dataclass(frozen=True, slots=True)

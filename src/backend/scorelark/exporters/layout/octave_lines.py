@@ -1,10 +1,10 @@
-"""8va and 8vb lines, over the passages of a keyboard or a guitar that lie far outside the staff."""
+"""8va and 8vb lines, over the passages of a keyboard or a fretted instrument that lie far outside the staff."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import groupby
 
-from scorelark.domain.instruments import Clef, Family, Instrument
+from scorelark.domain.instruments import Instrument
 from scorelark.domain.revision import Note
 from scorelark.exporters.layout.clefs import FOURTH_LEDGER_LINE_STEPS, tabulate_staff_positions
 
@@ -28,10 +28,10 @@ class OctaveLine:
 
 def find_octave_lines(instrument: Instrument, staff_index: int, notes: Sequence[Note]) -> list[OctaveLine]:
     """Return a line over each passage that stays outside the staff and reaches the fourth ledger line."""
-    if instrument.staff_count == 1 and instrument.family is not Family.GUITAR:
+    if instrument.staff_count == 1 and not instrument.is_tab_capable:
         return []
     clef = instrument.clefs[staff_index]
-    octave_shift = -1 if clef is Clef.BASS else 1
+    octave_shift = -1 if staff_index == 1 else 1
     positions = [octave_shift * steps for steps in tabulate_staff_positions(clef, instrument.transposition_semitones)]
     if all(positions[pitch] < FOURTH_LEDGER_LINE_STEPS for pitch in {note.pitch_midi for note in notes}):
         return []

@@ -25,25 +25,19 @@ from scorelark.exporters.layout.note_marks import collect_note_marks
 from scorelark.exporters.layout.octave_lines import find_octave_lines
 from scorelark.exporters.layout.transposition import get_written_instrument
 from scorelark.exporters.overlaps import get_written_resource, shorten_overlapping_notes
+from scorelark.notation.grouping import group_notes
+from scorelark.notation.subdivisions import get_beat_ticks
 
 
 def lay_out_score(revision: Revision) -> ScoreLayout:
     spans = list_measures(revision)
-    notes_by_part_id = group_notes_by_part(revision)
+    notes_by_part_id = group_notes(revision.notes, lambda note: note.part_id)
     parts = tuple(lay_out_part(revision, part, notes_by_part_id[part.id], spans) for part in revision.parts)
     return ScoreLayout(parts, build_tempo_mark(revision))
 
 
-def group_notes_by_part(revision: Revision) -> dict[str, list[Note]]:
-    notes_by_part_id: dict[str, list[Note]] = {part.id: [] for part in revision.parts}
-    for note in revision.notes:
-        notes_by_part_id[note.part_id].append(note)
-    return notes_by_part_id
-
-
 def build_tempo_mark(revision: Revision) -> TempoMark:
-    beat_ticks = revision.meter_changes[0].time_signature.beat_ticks
-    return TempoMark(beat_ticks, compute_tempo_bpm(revision), revision.is_swing)
+    return TempoMark(get_beat_ticks(revision), compute_tempo_bpm(revision), revision.is_swing)
 
 
 def lay_out_part(revision: Revision, part: Part, notes: Sequence[Note], spans: Sequence[MeasureSpan]) -> PartLayout:

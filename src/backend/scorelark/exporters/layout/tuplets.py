@@ -4,8 +4,7 @@ from collections.abc import Collection
 
 from scorelark.domain.meter import TICKS_PER_QUARTER, TimeSignature
 from scorelark.exporters.layout.events import WHOLE_NOTE_TICKS, Tuplet
-
-THIRTY_SECOND_TICKS = TICKS_PER_QUARTER // 8
+from scorelark.notation.subdivisions import is_tuplet_tick
 
 
 def find_tuplets(boundaries: Collection[int], time_signature: TimeSignature) -> list[Tuplet]:
@@ -28,7 +27,7 @@ def find_tuplets(boundaries: Collection[int], time_signature: TimeSignature) -> 
 
 
 def is_binary(offsets: Collection[int]) -> bool:
-    return all(offset % THIRTY_SECOND_TICKS == 0 for offset in offsets)
+    return not any(map(is_tuplet_tick, offsets))
 
 
 def select_inside(boundaries: Collection[int], start: int, end: int) -> set[int]:

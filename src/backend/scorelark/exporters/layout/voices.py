@@ -16,6 +16,7 @@ from scorelark.exporters.layout.metric_grid import MetricGrid, build_metric_grid
 from scorelark.exporters.layout.model import Measure, Staff
 from scorelark.exporters.layout.note_marks import NO_MARKS, select_notehead_marks
 from scorelark.exporters.layout.transposition import spell_pitch
+from scorelark.notation.grouping import group_notes
 
 STEM_DIRECTIONS: dict[int, StemDirection] = {1: "up", 2: "down"}
 
@@ -23,9 +24,7 @@ STEM_DIRECTIONS: dict[int, StemDirection] = {1: "up", 2: "down"}
 def lay_out_voices(instrument: Instrument, measure: Measure, staff: Staff) -> list[Voice]:
     """Return voice 1, and voice 2 if it has notes. Voice 1 is a hidden rest when only voice 2 has notes."""
     grid = build_metric_grid(measure.span.time_signature)
-    notes_by_voice: dict[int, list[Note]] = {}
-    for note in sorted(staff.notes, key=lambda note: note.pitch_midi):
-        notes_by_voice.setdefault(get_voice_number(note, instrument), []).append(note)
+    notes_by_voice = group_notes(sorted(staff.notes, key=lambda note: note.pitch_midi), lambda note: note.voice)
     has_fixed_stems = instrument.is_drums or len(notes_by_voice) > 1
     voices = [] if 1 in notes_by_voice else [Voice(1, build_silence(measure, is_hidden=bool(notes_by_voice)))]
     for number, notes in sorted(notes_by_voice.items()):
@@ -55,12 +54,6 @@ def merge_voices(staff: Staff) -> Staff:
         )
         notes.append(replace(note, voice=1, duration_ticks=min(note.end_tick, next_attack_tick) - note.start_tick))
     return replace(staff, notes=notes)
-
-
-def get_voice_number(note: Note, instrument: Instrument) -> int:
-    if instrument.is_drums:
-        return 2 if get_drum(note.pitch_midi).is_played_by_foot else 1
-    return note.voice
 
 
 def build_silence(measure: Measure, *, is_hidden: bool) -> list[Event]:

@@ -150,8 +150,7 @@ def add_link(note: Element, staff: WrittenStaff, link: Link, link_type: str) -> 
     attributes = {"type": link_type, "number": str(3 * (staff.number - 1) + link.string % 3 + 1)}
     if link.kind == "slide":
         add_element(get_notations(note), "slide", attributes=attributes)
-    else:
-        add_element(
-            get_technical(note), link.kind, LINK_LABELS[link.kind] if link_type == "start" else None, attributes
-        )
+        return
+    add_element(get_technical(note), link.kind, LINK_LABELS[link.kind] if link_type == "start" else None, attributes)
+    if not staff.is_tab:  # On TAB, the technique draws its own arc.
         add_element(get_notations(note), "slur", attributes=attributes)

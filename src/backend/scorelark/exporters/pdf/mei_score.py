@@ -24,6 +24,7 @@ from scorelark.exporters.xml_elements import Element, add_element
 MEI_NAMESPACE = "http://www.music-encoding.org/ns/mei"
 TAB_SPACING = "5vu"
 """Keeps a TAB staff nearer to its own notation staff than to the next part."""
+STEMMED_TAB_SPACING = "11vu"
 BARLINES = {Barline.REGULAR: None, Barline.DOUBLE: "dbl", Barline.FINAL: "end"}
 
 StavesByPartId = dict[str, tuple[WrittenStaff, ...]]
@@ -67,7 +68,9 @@ def add_score_definition(parent: Element, score: ScoreLayout, staves_by_part_id:
         has_lyrics_between_staves = group[0].instrument.family is Family.VOICE
         container = add_staff_group(system, "bracket", not has_lyrics_between_staves) if len(group) > 1 else system
         for layout in group:
-            add_part_definition(container, layout, staves_by_part_id[layout.part.id], has_label=len(score.parts) > 1)
+            add_part_definition(
+                container, layout, staves_by_part_id[layout.part.id], is_full_score=len(score.parts) > 1
+            )
 
 
 def add_staff_group(parent: Element, symbol: str, joins_barlines: bool = True) -> Element:
@@ -75,20 +78,20 @@ def add_staff_group(parent: Element, symbol: str, joins_barlines: bool = True) -
 
 
 def add_part_definition(
-    parent: Element, layout: PartLayout, staves: Sequence[WrittenStaff], *, has_label: bool
+    parent: Element, layout: PartLayout, staves: Sequence[WrittenStaff], *, is_full_score: bool
 ) -> None:
     if len(staves) == 1:
-        part_element = add_staff_definition(parent, layout, staves[0])
+        part_element = add_staff_definition(parent, layout, staves[0], is_full_score=is_full_score)
     else:
         part_element = add_staff_group(parent, "bracket" if layout.part.has_tab else "brace")
         for staff in staves:
-            add_staff_definition(part_element, layout, staff)
-    if has_label:
+            add_staff_definition(part_element, layout, staff, is_full_score=is_full_score)
+    if is_full_score:
         add_element(part_element, "label", format_full_name(layout))
         add_element(part_element, "labelAbbr", format_abbreviation(layout))
 
 
-def add_staff_definition(parent: Element, layout: PartLayout, staff: WrittenStaff) -> Element:
+def add_staff_definition(parent: Element, layout: PartLayout, staff: WrittenStaff, *, is_full_score: bool) -> Element:
     measure = layout.measures[0]
     line_count = len(layout.part.tuning) if staff.is_tab else 5
     definition = add_element(parent, "staffDef", attributes={"n": staff.number, "lines": line_count})
@@ -97,7 +100,9 @@ def add_staff_definition(parent: Element, layout: PartLayout, staff: WrittenStaf
         clef.attrib.update(
             {"glyph.auth": "smufl", "glyph.name": "6stringTabClef" if line_count > 4 else "4stringTabClef"}
         )
-        definition.attrib.update({"notationtype": "tab.guitar", "spacing": TAB_SPACING})
+        definition.attrib.update(
+            {"notationtype": "tab.guitar", "spacing": TAB_SPACING if is_full_score else STEMMED_TAB_SPACING}
+        )
     else:
         add_key_signature(definition, measure.written_key)
         add_time_signature(definition, measure)
