@@ -6,6 +6,7 @@ import click
 import torch
 from torch import nn
 
+from scorelark.analysis.inference import WEIGHTS_DIRECTORY
 from training.checkpoints import load_weights
 from training.export import verify_outputs
 from training.rhythm.recipes import RECIPES
@@ -18,30 +19,32 @@ class UnbatchedModel(nn.Module):
         super().__init__()
         self.model = model
 
-    def forward(self, features: torch.Tensor) -> tuple[torch.Tensor, ...]:
-        return tuple(logits[0] for logits in self.model(features.unsqueeze(0)).values())
+    def forward(self, *inputs: torch.Tensor) -> tuple[torch.Tensor, ...]:
+        return tuple(logits[0] for logits in self.model(*(features.unsqueeze(0) for features in inputs)).values())
 
 
 @click.command()
 @click.argument("network", type=click.Choice(RECIPES))
 @click.argument("checkpoint_file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
-@click.argument("onnx_file", type=click.Path(dir_okay=False, path_type=Path))
-def export_model(network: str, checkpoint_file: Path, onnx_file: Path) -> None:
-    """Write NETWORK with the weights of CHECKPOINT_FILE to ONNX_FILE."""
+@click.option("--output-directory", type=click.Path(file_okay=False, path_type=Path), default=WEIGHTS_DIRECTORY)
+def export_model(network: str, checkpoint_file: Path, output_directory: Path) -> None:
+    """Write CHECKPOINT_FILE as NETWORK.onnx, by default over the engine's."""
+    onnx_file = output_directory / f"{network}.onnx"
     recipe = RECIPES[network]
     model = UnbatchedModel(recipe.build_model()).eval()
     load_weights(model.model, checkpoint_file)
     # The TorchDynamo exporter that `export_network` uses fixes the sequence length of an LSTM.
     torch.onnx.export(
         model,
-        (torch.rand(EXAMPLE_LENGTH, *recipe.feature_shape),),
+        tuple(torch.rand(EXAMPLE_LENGTH, *shape) for shape in recipe.input_shapes.values()),
         onnx_file,
-        input_names=["features"],
+        input_names=list(recipe.input_shapes),
         output_names=list(recipe.loss_weights),
-        dynamic_axes={name: {0: "time"} for name in ("features", *recipe.loss_weights)},
+        dynamic_axes={name: {0: "time"} for name in (*recipe.input_shapes, *recipe.loss_weights)},
         dynamo=False,
     )
-    verify_outputs(model, {"features": torch.rand(VERIFICATION_LENGTH, *recipe.feature_shape)}, onnx_file)
+    inputs = {name: torch.rand(VERIFICATION_LENGTH, *shape) for name, shape in recipe.input_shapes.items()}
+    verify_outputs(model, inputs, onnx_file)
 
 
 if __name__ == "__main__":

@@ -2,8 +2,9 @@
 
 import numpy as np
 
+from scorelark.analysis.harmony.chords import find_stable_path
 from scorelark.analysis.harmony.features import SLOTS_PER_BEAT, convert_beats_to_slots
-from scorelark.analysis.harmony.labels import CHORD_COUNT, CHORD_TONES, QUALITIES
+from scorelark.analysis.harmony.labels import CHORD_TONES, QUALITIES
 from scorelark.analysis.rhythm.note_array import (
     PITCH_CLASS_BASIS,
     IndexArray,
@@ -12,7 +13,6 @@ from scorelark.analysis.rhythm.note_array import (
     build_piano_roll,
     select_pitched_notes,
 )
-from scorelark.analysis.rhythm.viterbi import find_best_path
 from training.rhythm.piece import UNLABELLED, BeatArray
 
 QUALITY_PENALTIES = {"": 0, "m": 0.01, "7": 0.03, "dim7": 0.06, "dim": 0.1, "m7b5": 0.12, "m7": 0.16, "aug": 0.18}
@@ -44,10 +44,8 @@ def estimate_chords(chroma: RealArray, basses: RealArray, beats: BeatArray) -> I
     penalties = np.repeat([QUALITY_PENALTIES.get(quality, RARE_QUALITY_PENALTY) for quality in QUALITIES], 12)
     similarities = chroma / (np.linalg.norm(chroma, axis=1, keepdims=True) + 1) @ templates.T
     scores = 2.5 * similarities + BASS_ROOT_BONUS * np.tile(basses, len(QUALITIES)) - penalties
-    changes = np.eye(CHORD_COUNT, dtype=np.float32) - 1
-    downbeat_scores, weak_beat_scores = DOWNBEAT_CHANGE_PENALTY * changes, WEAK_BEAT_CHANGE_PENALTY * changes
-    is_weak_beat = beats["index_in_measure"] > 0
-    chords = find_best_path(scores, lambda beat: weak_beat_scores if is_weak_beat[beat] else downbeat_scores)
+    change_penalties = np.where(beats["index_in_measure"] == 0, DOWNBEAT_CHANGE_PENALTY, WEAK_BEAT_CHANGE_PENALTY)
+    chords = find_stable_path(scores, change_penalties)
     span_starts = np.flatnonzero(np.diff(chords, prepend=UNLABELLED))
     span_chroma = np.add.reduceat(chroma, span_starts)
     tone_weights = span_chroma * CHORD_TONES[chords[span_starts]]

@@ -11,8 +11,9 @@ from torch import nn
 from torch.nn import functional
 from torch.utils.data import default_collate
 
-from scorelark.analysis.harmony.features import FEATURE_COUNT as HARMONY_FEATURE_COUNT
-from scorelark.analysis.rhythm.features import FEATURE_COUNT as BEAT_FEATURE_COUNT
+from scorelark.analysis.harmony.features import PITCH_FEATURE_COUNT
+from scorelark.analysis.harmony.rhythm_features import RHYTHM_FEATURE_COUNT
+from scorelark.analysis.rhythm.features import FEATURE_COUNT
 from scorelark.analysis.rhythm.labels import FRAMES_PER_STEP
 from training.data.bank import Split
 from training.rhythm.beat_model import BeatModel
@@ -28,8 +29,8 @@ Batch = dict[str, torch.Tensor]
 class Recipe:
     build_model: Callable[[], nn.Module]
     build_example: Callable[[np.random.Generator, Piece], Example | None]
-    feature_shape: tuple[int, ...]
-    """The shape of the input after the batch and time axes."""
+    input_shapes: dict[str, tuple[int, ...]]
+    """The shape of each parameter of the model after the batch and time axes."""
     corpus_weights: dict[str, float]
     loss_weights: dict[str, float]
     """By output of the model, in the order of the ONNX file."""
@@ -43,7 +44,7 @@ class Recipe:
 
     def compute_losses(self, model: nn.Module, batch: Batch) -> dict[str, torch.Tensor]:
         losses = {}
-        for name, logits in model(batch["features"]).items():
+        for name, logits in model(*(batch[name] for name in self.input_shapes)).items():
             loss = functional.cross_entropy(logits.flatten(0, -2), batch[name].flatten(), ignore_index=UNLABELLED)
             losses[name] = self.loss_weights[name] * loss.nan_to_num()
         return losses
@@ -53,7 +54,7 @@ RECIPES = {
     "beats": Recipe(
         BeatModel,
         build_beat_example,
-        feature_shape=(FRAMES_PER_STEP * BEAT_FEATURE_COUNT,),
+        input_shapes={"features": (FRAMES_PER_STEP * FEATURE_COUNT,)},
         corpus_weights={
             "generated": 0.27,
             "band_arrangements": 0.12,
@@ -70,17 +71,18 @@ RECIPES = {
     "harmony": Recipe(
         HarmonyModel,
         build_harmony_example,
-        feature_shape=(12, HARMONY_FEATURE_COUNT),
+        input_shapes={"pitch_features": (12, PITCH_FEATURE_COUNT), "rhythm_features": (RHYTHM_FEATURE_COUNT,)},
         corpus_weights={
-            "generated": 0.36,
-            "band_arrangements": 0.13,
+            "generated": 0.32,
+            "band_arrangements": 0.11,
             "game": 0.08,
-            "groove_midi": 0.01,
-            "lead_sheets": 0.02,
-            "openscore_lieder": 0.33,
-            "openscore_string_quartets": 0.07,
+            "groove_midi": 0.025,
+            "lead_sheets": 0.015,
+            "openscore_lieder": 0.31,
+            "openscore_string_quartets": 0.115,
+            "openscore_orchestra": 0.025,
         },
-        loss_weights={"chord": 1, "key": 0.35, "position": 0.6},
+        loss_weights={"chord": 1, "key": 0.4, "position": 1, "fit": 1.5},
         batch_size=16,
     ),
 }

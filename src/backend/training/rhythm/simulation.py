@@ -23,13 +23,16 @@ CLASSICAL_TIMING_WEIGHTS = {METRONOMIC: 0.06, STEADY: 0.1, FLEXIBLE: 0.46, FREE:
 POPULAR_TIMING_WEIGHTS = {METRONOMIC: 0.58, STEADY: 0.31, FLEXIBLE: 0.09, FREE: 0.02}
 DRUM_TIMING_WEIGHTS = {METRONOMIC: 0.68, STEADY: 0.3, FLEXIBLE: 0.02}
 MIN_PERIOD_SEC, MAX_PERIOD_SEC = 0.24, 2.25
+FAST_SWING_PERIODS_SEC = (0.24, 0.42)
+"""The band arrangements have no swing above 160 BPM."""
 MIN_NOTE_COUNT = 12
+EARLIEST_ONSET_SEC = -0.04
 
 
 @dataclass(frozen=True)
 class Simulation:
     notes: NoteArray
-    """Times are in seconds. Notes before time 0 are not part of the recording."""
+    """Times are in seconds."""
     beat_times_sec: RealArray
     """One time for each row of `beats`, and the end of the last beat."""
     beats: BeatArray
@@ -44,22 +47,25 @@ def simulate_transcription(
     occupied_measure_count = len(np.unique(excerpt.notes["start"] // 4))
     if len(excerpt.notes) < MIN_NOTE_COUNT or 6 * occupied_measure_count < len(excerpt.beats):
         return None
-    return perform_piece(rng, transpose_piece(excerpt, int(rng.integers(-6, 7))))
+    simulation = perform_piece(rng, transpose_piece(excerpt, int(rng.integers(-6, 7))))
+    return simulation if len(simulation.notes) >= MIN_NOTE_COUNT // 2 else None
 
 
 def select_excerpt(rng: np.random.Generator, piece: Piece, beat_count: int, duration_sec: float) -> Piece:
     """Cut an excerpt that starts on a downbeat, and choose its tempo near the written one."""
-    is_candidate = piece.beats["index_in_measure"][: max(1, len(piece.beats) - 40)] == 0
-    first_beat = 0 if rng.random() < 0.2 else rng.choice(np.flatnonzero(is_candidate))
+    is_candidate = piece.beats["index_in_measure"][: max(1, len(piece.beats) - max(40, beat_count))] == 0
+    first_beat = 0 if rng.random() < 0.25 else rng.choice(np.flatnonzero(is_candidate))
     written_period_sec = np.median(piece.beats["period_sec"][first_beat : first_beat + 32])
     period_sec = written_period_sec * (rng.lognormal(0.04, 0.18) if piece.is_classical else rng.lognormal(0, 0.1))
-    period_sec = period_sec.clip(MIN_PERIOD_SEC * rng.uniform(1, 1.2), MAX_PERIOD_SEC / rng.uniform(1, 1.2))
+    if piece.notes["is_drum"][:200].any() and not is_straight(piece.notes[:200]) and rng.random() < 0.3:
+        period_sec = rng.uniform(*FAST_SWING_PERIODS_SEC)
+    period_sec = np.clip(period_sec, MIN_PERIOD_SEC * rng.uniform(1, 1.2), MAX_PERIOD_SEC / rng.uniform(1, 1.2))
     beats = piece.beats[first_beat : first_beat + beat_count + int(duration_sec / period_sec)].copy()
     beats["period_sec"] = period_sec * (beats["period_sec"] / written_period_sec).clip(0.6, 2)
     notes = crop_notes(piece.notes, first_beat - 0.1, first_beat + len(beats) - 0.1).copy()
     notes["start"] -= first_beat
     notes["end"] -= first_beat
-    if first_beat and rng.random() < 0.25:
+    if first_beat and rng.random() < 0.15:
         notes = crop_notes(notes, rng.integers(1, 8) / 2 - 0.1, np.inf)
     return Piece(notes, beats, piece.is_classical)
 
@@ -94,7 +100,8 @@ def perform_piece(rng: np.random.Generator, piece: Piece) -> Simulation:
         notes = spread_chords(rng, notes)
     is_loose = not piece.is_classical and not notes["is_drum"].any()
     notes = add_timing_noise(rng, sort_notes(notes), rng.uniform(0.004, 0.03) if is_loose else rng.uniform(0, 0.01))
-    return Simulation(add_transcription_errors(rng, notes), times_sec[::POINTS_PER_BEAT], piece.beats, timing)
+    notes = crop_notes(add_transcription_errors(rng, notes), EARLIEST_ONSET_SEC, np.inf)
+    return Simulation(notes, times_sec[::POINTS_PER_BEAT], piece.beats, timing)
 
 
 def choose_timing(rng: np.random.Generator, piece: Piece) -> int:
@@ -104,12 +111,15 @@ def choose_timing(rng: np.random.Generator, piece: Piece) -> int:
     return max(timing, FLEXIBLE) if has_written_tempo_change else timing
 
 
+def is_straight(notes: NoteArray) -> bool:
+    return bool(np.mean(abs(notes["start"] % 1 - 0.64) < 0.06) < 0.06)
+
+
 def vary_feel(rng: np.random.Generator, notes: NoteArray) -> NoteArray:
     """Sometimes syncopate or swing music that is written in straight rhythm."""
-    is_straight = np.mean(abs(notes["start"] % 1 - 0.63) < 0.07) < 0.03
-    if is_straight and rng.random() < 0.2:
+    if rng.random() < 0.2 and is_straight(notes):
         notes = anticipate_beats(rng, notes)
-    if is_straight and rng.random() < 0.08:
+    if rng.random() < 0.08 and is_straight(notes):
         notes = apply_swing(rng, notes)
     return notes
 
@@ -118,4 +128,4 @@ def choose_start_sec(rng: np.random.Generator, timing: int) -> float:
     """Return the time of the first barline. An export from a sequencer starts on it, and a trimmed song after it."""
     if timing == METRONOMIC and rng.random() < 0.25:
         return 0
-    return rng.uniform(0, 1.5) if rng.random() < 0.65 else -rng.uniform(0, 2.5)
+    return rng.uniform(0, 1.5) if rng.random() < 0.75 else -rng.uniform(0, 2.5)

@@ -7,7 +7,7 @@ from numpy.typing import NDArray
 from scipy.ndimage import binary_opening
 
 from scorelark.analysis.harmony.features import SLOTS_PER_BEAT, convert_beats_to_slots
-from scorelark.analysis.harmony.labels import CHORD_COUNT, CHORD_TONES, QUALITIES
+from scorelark.analysis.harmony.labels import CHORD_TONES, QUALITIES
 from scorelark.analysis.harmony.spelling import spell_chord
 from scorelark.analysis.rhythm.note_array import (
     IndexArray,
@@ -16,7 +16,6 @@ from scorelark.analysis.rhythm.note_array import (
     build_piano_roll,
     select_pitched_notes,
 )
-from scorelark.analysis.rhythm.viterbi import find_best_path
 from scorelark.domain.chord_symbols import NO_CHORD, QUALITY_INTERVALS
 from scorelark.domain.meter import TimeSignature
 from scorelark.domain.pitch import Key
@@ -61,9 +60,20 @@ def decode_chords(probabilities: RealArray, indices_in_measure: IndexArray, mete
         [indices_in_measure == 0, 2 * indices_in_measure == meter.beat_count],
         [DOWNBEAT_CHANGE_PENALTY, MID_MEASURE_CHANGE_PENALTY],
         WEAK_BEAT_CHANGE_PENALTY,
-    ).astype(np.float32)
-    changes = np.eye(CHORD_COUNT, dtype=np.float32) - 1
-    return find_best_path(scores, lambda beat: penalties[beat] * changes)
+    )
+    return find_stable_path(scores, penalties)
+
+
+def find_stable_path(scores: RealArray, change_penalties: RealArray) -> IndexArray:
+    """Return the classes that maximize `scores` of shape (beat, class), less the penalty of each beat that changes."""
+    totals = scores.copy()
+    for beat in range(1, len(totals)):
+        totals[beat] += np.maximum(totals[beat - 1] - totals[beat - 1].max(), -change_penalties[beat])
+    path: IndexArray = totals.argmax(axis=1)
+    for beat in reversed(range(len(totals) - 1)):
+        if totals[beat, path[beat + 1]] >= totals[beat, path[beat]] - change_penalties[beat + 1]:
+            path[beat] = path[beat + 1]
+    return path
 
 
 def find_first_chord_beat(roll: NDArray[np.bool_], indices_in_measure: IndexArray) -> int:

@@ -6,7 +6,6 @@ from scipy.ndimage import minimum_filter1d
 from scorelark.analysis.inference import FloatArray
 from scorelark.analysis.rhythm.features import standardize_velocities
 from scorelark.analysis.rhythm.note_array import (
-    DRUM_PITCHES,
     PITCH_CLASS_BASIS,
     PITCH_COUNT,
     NoteArray,
@@ -19,8 +18,7 @@ from scorelark.analysis.rhythm.note_array import (
 )
 
 SLOTS_PER_BEAT = 4
-METRICAL_DRUM_CLASSES = ("kick", "snare", "cymbal")
-FEATURE_COUNT = SLOTS_PER_BEAT * (7 + len(METRICAL_DRUM_CLASSES)) + 1
+PITCH_FEATURE_COUNT = 7 * SLOTS_PER_BEAT
 
 BASS_CONTEXT_SLOT_COUNT = 2 * SLOTS_PER_BEAT + 1
 BASS_WEIGHTS = np.interp(np.arange(PITCH_COUNT), [40, 72], [1.5, 0.3])
@@ -31,22 +29,14 @@ def convert_beats_to_slots(notes: NoteArray, beat_count: int) -> NoteArray:
     return crop_notes(scale_note_times(notes, SLOTS_PER_BEAT, 0.5), 0, beat_count * SLOTS_PER_BEAT)
 
 
-def compute_harmony_features(notes: NoteArray, beat_count: int, period_sec: float) -> FloatArray:
-    """Return shape (beat, pitch class, FEATURE_COUNT) for notes in beats."""
-    slot_count = beat_count * SLOTS_PER_BEAT
-    notes = convert_beats_to_slots(notes, beat_count)
-    slot_features = compute_pitch_features(select_pitched_notes(notes), slot_count)
-    for drum_class in METRICAL_DRUM_CLASSES:
-        hits = np.zeros((slot_count, 12))
-        hits[notes["start"][notes["is_drum"] & np.isin(notes["pitch"], DRUM_PITCHES[drum_class])].astype(int)] = 0.5
-        slot_features.append(hits)
-    features = np.full((beat_count, 12, FEATURE_COUNT), np.log(2 * period_sec), np.float32)
-    beat_features = np.reshape(slot_features, (-1, beat_count, SLOTS_PER_BEAT, 12)).transpose(1, 3, 0, 2)
-    features[:, :, 1:] = beat_features.reshape(beat_count, 12, -1)
-    return features
+def compute_pitch_class_features(notes: NoteArray, beat_count: int) -> FloatArray:
+    """Return shape (beat, pitch class, PITCH_FEATURE_COUNT) for notes in beats."""
+    slot_notes = convert_beats_to_slots(select_pitched_notes(notes), beat_count)
+    slot_features = np.array(compute_slot_features(slot_notes, beat_count * SLOTS_PER_BEAT), np.float32)
+    return slot_features.reshape(-1, beat_count, SLOTS_PER_BEAT, 12).transpose(1, 3, 0, 2).reshape(beat_count, 12, -1)
 
 
-def compute_pitch_features(notes: NoteArray, slot_count: int) -> list[RealArray]:
+def compute_slot_features(notes: NoteArray, slot_count: int) -> list[RealArray]:
     """Return arrays of shape (slot, pitch class) for notes in slots."""
     slots, pitches = notes["start"].astype(int), notes["pitch"]
     roll = build_piano_roll(notes, slot_count)

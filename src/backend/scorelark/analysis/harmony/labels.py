@@ -15,3 +15,7 @@ CHORD_TONES = np.array(
     [np.isin((np.arange(12) - root) % 12, QUALITY_INTERVALS[quality]) for quality in QUALITIES for root in range(12)]
 )
 """Whether a pitch class belongs to a chord, with shape (chord, pitch class)."""
+
+FIT_COUNT = 3
+ON_BEAT, OFF_BEAT, WRONG_PERIOD = range(FIT_COUNT)
+"""How a tracked beat relates to the beats of the music."""

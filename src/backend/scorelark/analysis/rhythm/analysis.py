@@ -5,19 +5,17 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from scorelark.analysis.harmony.activations import compute_harmony_activations
 from scorelark.analysis.harmony.chords import find_chords
 from scorelark.analysis.harmony.keys import choose_key
+from scorelark.analysis.rhythm.interpretations import choose_interpretation
 from scorelark.analysis.rhythm.measures import choose_meter, combine_positions, find_indices_in_measure
 from scorelark.analysis.rhythm.note_array import (
     IndexArray,
     NoteArray,
     RealArray,
     build_note_array,
-    map_note_times,
 )
 from scorelark.analysis.rhythm.swing import detect_swing
-from scorelark.analysis.rhythm.tracking import track_beats
 from scorelark.audio.samples import StereoSamples, get_duration_sec
 from scorelark.domain.meter import TimeSignature
 from scorelark.domain.options import TranscriptionOptions
@@ -46,14 +44,10 @@ def analyze_rhythm(
 def analyze_notes(
     notes: NoteArray, tempo_bpm: float | None = None, time_signature: TimeSignature | None = None
 ) -> RhythmAnalysis:
-    beats = track_beats(notes, tempo_bpm, time_signature)
-    beat_count = len(beats.times_sec)
-    beat_notes = map_note_times(notes, beats.times_sec, np.arange(beat_count, dtype=float))
-    harmony = compute_harmony_activations(beat_notes, beat_count, float(np.median(np.diff(beats.times_sec))))
-
-    played_beats = np.unique(beat_notes["start"].round().astype(int).clip(0, beat_count - 1))
+    interpretation = choose_interpretation(notes, tempo_bpm, time_signature)
+    beats, beat_notes, harmony = interpretation.beats, interpretation.notes, interpretation.harmony
     positions = combine_positions(beats.position_probabilities, harmony.position)
-    meter = time_signature or choose_meter(positions[played_beats])
+    meter = time_signature or choose_meter(positions[interpretation.played_beats])
     indices_in_measure = find_indices_in_measure(positions, beats.downbeat_probabilities, meter.beat_count)
     is_swing = meter.denominator == 4 and detect_swing(beat_notes)
 

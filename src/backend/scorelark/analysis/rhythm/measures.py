@@ -5,8 +5,8 @@ from scipy.special import logit, softmax
 
 from scorelark.analysis.rhythm import labels
 from scorelark.analysis.rhythm.note_array import IndexArray, RealArray
-from scorelark.analysis.rhythm.viterbi import find_best_path
 from scorelark.domain.meter import TimeSignature
+from scorelark.domain.viterbi import find_cheapest_path
 
 HARMONY_NETWORK_WEIGHT = 0.3
 PROBABILITY_FLOOR = 0.02
@@ -34,7 +34,7 @@ def find_indices_in_measure(
     scores = np.log(index_probabilities / index_probabilities.sum(axis=1, keepdims=True) + PROBABILITY_FLOOR)
     scores[:, 0] += DOWNBEAT_WEIGHT * logit(downbeat_probabilities.clip(PROBABILITY_FLOOR, 1 - PROBABILITY_FLOOR))
     indices = np.arange(beat_count)
-    transition_scores = np.full((beat_count, beat_count), -np.inf)
-    transition_scores[0] = -IRREGULAR_MEASURE_PENALTY
-    transition_scores[(indices + 1) % beat_count, indices] = 0
-    return find_best_path(scores, lambda _: transition_scores)
+    transition_costs = np.full((beat_count, beat_count), np.inf)
+    transition_costs[:, 0] = IRREGULAR_MEASURE_PENALTY
+    transition_costs[indices, (indices + 1) % beat_count] = 0
+    return np.array(find_cheapest_path(-scores, transition_costs))

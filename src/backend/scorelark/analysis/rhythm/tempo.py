@@ -1,4 +1,4 @@
-"""The first pass: the metrical level and its slowly varying tempo, as a map to a time axis of constant tempo."""
+"""The first pass of the beat network: the plausible tempi, each as a slowly varying curve."""
 
 from dataclasses import dataclass
 
@@ -9,13 +9,16 @@ from scorelark.analysis.rhythm import labels
 from scorelark.analysis.rhythm.activations import compute_beat_activations, find_onset_frames
 from scorelark.analysis.rhythm.features import FRAME_RATE
 from scorelark.analysis.rhythm.note_array import NoteArray, RealArray
-from scorelark.analysis.rhythm.viterbi import find_best_path
 from scorelark.domain.meter import TimeSignature
+from scorelark.domain.viterbi import find_cheapest_path
 
 NORMALIZED_PERIOD_SEC = labels.NORMALIZED_PERIOD_FRAMES / FRAME_RATE
 LOG_PERIODS = np.log(labels.PERIODS_SEC)
 BINS_PER_OCTAVE = round(np.log(2) / (LOG_PERIODS[1] - LOG_PERIODS[0]))
 
+MAX_PROPOSAL_COUNT = 4
+MIN_PROPOSAL_RATIO = 0.08
+MAIN_TEMPO_ATTRACTION = 0.35
 STEPS_PER_BLOCK = 25
 BLOCK_SEC = STEPS_PER_BLOCK * labels.FRAMES_PER_STEP / FRAME_RATE
 MAX_BIN_DEVIATION = 5
@@ -43,22 +46,35 @@ def build_normalization(block_periods_sec: RealArray) -> TempoNormalization:
     return TempoNormalization(BLOCK_SEC * np.arange(len(normalized_times_sec)), normalized_times_sec)
 
 
-def estimate_block_periods(notes: NoteArray, time_signature: TimeSignature | None) -> RealArray:
-    """Return the beat period in each `BLOCK_SEC` of notes in seconds."""
-    probabilities = compute_period_probabilities(notes, time_signature)
-    smoothed = gaussian_filter1d(probabilities, 1, axis=1, mode="constant")
-    main_bin = smoothed.sum(axis=0).argmax()
+@dataclass(frozen=True)
+class TempoProposal:
+    block_periods_sec: RealArray
+    """The beat period in each `BLOCK_SEC`. The last one applies to the end."""
+    probability: float = 1
+
+
+def propose_tempi(notes: NoteArray, time_signature: TimeSignature | None) -> list[TempoProposal]:
+    """Return the most probable tempi of notes in seconds."""
+    probabilities = gaussian_filter1d(compute_period_probabilities(notes, time_signature), 0.8, axis=1, mode="constant")
+    totals = probabilities.sum(axis=0) / probabilities.sum()
+    is_peak = (totals == maximum_filter1d(totals, 3)) & (totals >= MIN_PROPOSAL_RATIO * totals.max())
+    main_bins = sorted(np.flatnonzero(is_peak).tolist(), key=lambda index: -totals[index])[:MAX_PROPOSAL_COUNT]
+    return [TempoProposal(follow_tempo(probabilities, main_bin), totals[main_bin]) for main_bin in main_bins]
+
+
+def follow_tempo(probabilities: RealArray, main_bin: int) -> RealArray:
+    """Return each block's period near that of `main_bin`, from `probabilities` of shape (block, period)."""
     # A passage that sounds like half or double time is evidence for the same tempo.
-    other_levels = sum(shift(smoothed, (0, octaves * BINS_PER_OCTAVE), order=0) for octaves in (-1, 1))
-    scores = np.log(smoothed + OTHER_LEVEL_WEIGHT * other_levels + PROBABILITY_FLOOR)
+    other_levels = sum(shift(probabilities, (0, octaves * BINS_PER_OCTAVE), order=0) for octaves in (-1, 1))
+    scores = np.log(probabilities + OTHER_LEVEL_WEIGHT * other_levels + PROBABILITY_FLOOR)
     bins = np.arange(len(LOG_PERIODS))
     scores[:, abs(bins - main_bin) > MAX_BIN_DEVIATION] = -np.inf
+    scores -= MAIN_TEMPO_ATTRACTION * abs(bins - main_bin)
     distances = abs(bins - bins[:, None])
-    transition_scores = -TEMPO_CHANGE_PENALTY * (distances > 0.0) - PENALTY_PER_BIN * distances
-    path = find_best_path(scores, lambda _: transition_scores)
+    path = np.array(find_cheapest_path(-scores, TEMPO_CHANGE_PENALTY * (distances > 0) + PENALTY_PER_BIN * distances))
     periods_sec = np.zeros(len(path))
     for period_bin in np.unique(path):
-        weights = smoothed[path == period_bin].sum(axis=0) + 1e-9
+        weights = probabilities[path == period_bin].sum(axis=0) + 1e-9
         weights[abs(bins - period_bin) > REFINEMENT_RADIUS_BINS] = 0
         periods_sec[path == period_bin] = np.exp(np.average(LOG_PERIODS, weights=weights**2))
     return periods_sec

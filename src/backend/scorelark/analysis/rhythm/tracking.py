@@ -1,4 +1,4 @@
-"""Beat tracking in two passes of one network: the first finds the tempo, the second the beats at that tempo."""
+"""The second pass of the beat network: the beats at one proposed tempo."""
 
 from dataclasses import dataclass
 
@@ -10,7 +10,7 @@ from scorelark.analysis.rhythm.alignment import align_to_onsets, smooth_steady_b
 from scorelark.analysis.rhythm.beat_search import search_beats
 from scorelark.analysis.rhythm.features import FRAME_RATE, LEADING_FRAME_COUNT
 from scorelark.analysis.rhythm.note_array import IndexArray, NoteArray, RealArray, map_note_times, map_times
-from scorelark.analysis.rhythm.tempo import build_normalization, estimate_block_periods
+from scorelark.analysis.rhythm.tempo import build_normalization
 from scorelark.domain.meter import TimeSignature
 
 KNOWN_BEAT_COUNTS = sorted({meter.beat_count for meter in labels.METERS})
@@ -27,12 +27,14 @@ class TrackedBeats:
     position_probabilities: RealArray
     """Shape (beat, position in the measure)."""
     downbeat_probabilities: RealArray
+    beat_probabilities: RealArray
 
 
-def track_beats(notes: NoteArray, tempo_bpm: float | None, time_signature: TimeSignature | None) -> TrackedBeats:
+def track_beats(
+    notes: NoteArray, block_periods_sec: RealArray, time_signature: TimeSignature | None, is_tempo_given: bool
+) -> TrackedBeats:
     """Track the beats of at least one note in seconds."""
-    periods_sec = np.array([60 / tempo_bpm]) if tempo_bpm else estimate_block_periods(notes, time_signature)
-    normalization = build_normalization(periods_sec)
+    normalization = build_normalization(block_periods_sec)
     normalized_notes = map_note_times(notes, normalization.performed_times_sec, normalization.normalized_times_sec)
     activations = compute_beat_activations(normalized_notes, normalization.time_scale)
     onset_frames = find_onset_frames(normalized_notes)
@@ -40,7 +42,7 @@ def track_beats(notes: NoteArray, tempo_bpm: float | None, time_signature: TimeS
 
     beat_counts = list_beat_counts(activations.position[onset_frames].mean(axis=0), time_signature)
     frames = search_beats(activations, timing, beat_counts)
-    if tempo_bpm:
+    if is_tempo_given:
         frames = enforce_normalized_tempo(frames, activations, onset_frames[0])
     first_index = np.searchsorted(frames, onset_frames[0] + ANTICIPATION_FRAMES, side="right") - 1
     frames = frames[first_index:]
@@ -72,9 +74,10 @@ def enforce_normalized_tempo(frames: IndexArray, activations: BeatActivations, f
     return np.arange(first_onset_frame, len(activations.event) + period, period)
 
 
-def sample_measure_evidence(activations: BeatActivations, frames: IndexArray) -> tuple[RealArray, RealArray]:
-    """Return each beat's position probabilities, and its probability of being a downbeat."""
+def sample_measure_evidence(activations: BeatActivations, frames: IndexArray) -> tuple[RealArray, RealArray, RealArray]:
+    """Return each beat's position probabilities, and its probabilities of being a downbeat and of being a beat."""
     inner_frames = frames + np.diff(frames, append=frames[-1]) // 3
     events = activations.event.take(frames, axis=0, mode="clip") + 1e-6
     downbeat_probabilities = events[:, labels.DOWNBEAT] / (events[:, labels.DOWNBEAT] + events[:, labels.WEAK_BEAT])
-    return activations.position.take(inner_frames, axis=0, mode="clip"), downbeat_probabilities
+    position_probabilities = activations.position.take(inner_frames, axis=0, mode="clip")
+    return position_probabilities, downbeat_probabilities, 1 - events[:, labels.NO_BEAT]

@@ -7,7 +7,7 @@ from scorelark.analysis.rhythm.note_array import NOTE_DTYPE, sort_notes
 from scorelark.domain.meter import parse_time_signature
 from training.rhythm.composing.accompaniment import compose_accompaniment
 from training.rhythm.composing.progressions import Tonality, compose_progression
-from training.rhythm.composing.solos import compose_solo
+from training.rhythm.composing.solos import choose_soloist, compose_solo
 from training.rhythm.composing.styles import STYLES
 from training.rhythm.expression import apply_swing
 from training.rhythm.piece import BEAT_DTYPE, Piece
@@ -27,9 +27,10 @@ def compose_piece(rng: np.random.Generator) -> Piece:
     measure_count = -(-MIN_BEAT_COUNT // meter.beat_count)
     has_sevenths = rng.random() < style.seventh_probability
     chords = compose_progression(rng, tonality, measure_count, meter.beat_count, has_sevenths)
+    soloist = choose_soloist(rng, tonality, style, period_sec)
     parts = [
         compose_accompaniment(rng, style, chords, period_sec),
-        compose_solo(rng, tonality, chords, meter, period_sec),
+        compose_solo(rng, soloist, chords, meter, period_sec),
     ]
     notes = np.array([(*note, index, False) for index, part in enumerate(parts) for note in part], NOTE_DTYPE)
     if rng.random() < style.swing_probability:
@@ -40,4 +41,4 @@ def compose_piece(rng: np.random.Generator) -> Piece:
     beats["index_in_measure"] = np.arange(len(chords)) % meter.beat_count
     beats["chord"] = [chord.class_index for chord in chords]
     beats["key"] = 12 * (tonality is Tonality.MINOR)
-    return Piece(sort_notes(notes), beats)
+    return Piece(sort_notes(notes), beats, style.is_classical)

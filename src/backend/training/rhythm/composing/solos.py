@@ -4,9 +4,9 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from scorelark.domain.meter import TimeSignature
+from scorelark.domain.meter import TimeSignature, parse_time_signature
 from training.rhythm.composing.progressions import Chord, Tonality
-from training.rhythm.composing.styles import ComposedNote
+from training.rhythm.composing.styles import ComposedNote, Style
 from training.rhythm.sampling import choose_option, choose_weighted
 
 # A cell is the rhythm of one beat: "x" is an onset and "." is none.
@@ -16,6 +16,7 @@ SIXTEENTH_CELLS = {
     **{"..xx": 1.5, ".xxx": 1, ".xx.": 0.8, ".x.x": 0.6, "...x": 0.6, "xx..": 0.6, "xxx": 0.5},
 }
 COMPOUND_CELLS = {"xxx": 6, "x.x": 6, "x..": 4, "..x": 1, ".xx": 1, "x..xx.": 0.7, "x.xxx.": 0.7, "xx.": 0.4}
+DANCE_CELLS = {"x.": 8, "..": 3, "xx": 4, ".x": 0.6, "x..x": 0.6, "xxx": 0.3}
 FAST_CELLS = {"x.": 8, "..": 3, "xx": 5, ".x": 1.5}
 
 SCALES = {
@@ -39,10 +40,9 @@ class Soloist:
 
 
 def compose_solo(
-    rng: np.random.Generator, tonality: Tonality, chords: list[Chord], meter: TimeSignature, period_sec: float
+    rng: np.random.Generator, soloist: Soloist, chords: list[Chord], meter: TimeSignature, period_sec: float
 ) -> list[ComposedNote]:
     """Improvise over `chords`, which has one entry per beat."""
-    soloist = choose_soloist(rng, tonality, meter, period_sec)
     notes: list[ComposedNote] = []
     phrase_start, pitch = 0, soloist.center_pitch
     while phrase_start < len(chords):
@@ -59,19 +59,23 @@ def compose_solo(
     return add_ornaments(rng, notes, period_sec)
 
 
-def choose_soloist(rng: np.random.Generator, tonality: Tonality, meter: TimeSignature, period_sec: float) -> Soloist:
-    if meter.is_compound:
+def choose_soloist(rng: np.random.Generator, tonality: Tonality, style: Style, period_sec: float) -> Soloist:
+    if parse_time_signature(style.time_signature).is_compound:
         cells = COMPOUND_CELLS
+    elif style.is_classical:
+        cells = DANCE_CELLS
     elif period_sec < 0.3:
         cells = FAST_CELLS
     else:
         cells = SIXTEENTH_CELLS if period_sec > rng.uniform(0.46, 0.75) else EIGHTH_CELLS
+    syncopation = 1 if style.is_classical else choose_option(rng, (0.7, 1, 1.5, 3))
+    concentrations = [0.7 * weight * syncopation ** cell.startswith(".x") for cell, weight in cells.items()]
     return Soloist(
-        cell_weights=dict(zip(cells, rng.dirichlet(0.7 * np.array(list(cells.values()))), strict=True)),
+        cell_weights=dict(zip(cells, rng.dirichlet(concentrations), strict=True)),
         scale=choose_option(rng, SCALES[tonality]),
         center_pitch=int(rng.integers(56, 72)),
         chord_tone_weight=rng.uniform(1.5, 7),
-        anticipation_probability=rng.uniform(0, 0.6),
+        anticipation_probability=0 if style.is_classical else rng.uniform(0, 0.6),
     )
 
 

@@ -16,6 +16,7 @@ class Style:
     tempo_bpm: tuple[float, float]
     patterns: tuple[str, ...]
     time_signature: str = "4/4"
+    is_classical: bool = False
     swing_probability: float = 0
     seventh_probability: float = 0.15
     power_chord_probability: float = 0.03
