@@ -8,6 +8,8 @@ from urllib.parse import quote
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 BACKEND_DIRECTORY = Path(__file__).parents[1]
+RESOURCE_LIMITS = {"OPENBLAS_NUM_THREADS": "1", "MALLOC_ARENA_MAX": "1"}
+"""The same as docs/deployment.md sets."""
 
 
 class StackLayout(BaseSettings):
@@ -35,7 +37,7 @@ class StackLayout(BaseSettings):
         """Return the environment of a child process, from which it reads the same layout."""
         fields = self.model_dump() | {"database_url": self.resolved_database_url}
         variables = {f"SCORELARK_{name.upper()}": str(value) for name, value in fields.items()}
-        return {"OPENBLAS_NUM_THREADS": "1", **os.environ, **variables, "DATABASE_URL": self.resolved_database_url}
+        return {**RESOURCE_LIMITS, **os.environ, **variables, "DATABASE_URL": self.resolved_database_url}
 
 
 def build_commands(layout: StackLayout) -> dict[str, list[str]]:

@@ -11,13 +11,14 @@ from contextlib import contextmanager, suppress
 from pathlib import Path
 from typing import TypeVar
 
+import psutil
 import requests
 
 from dev.processes import BACKEND_DIRECTORY, StackLayout, build_commands
 
 PROCESS_NAMES = ("redis", "api", "transcriptions", "exports")
 DEFAULT_TIMEOUT_SEC = 300
-POLL_INTERVAL_SEC = 0.05
+POLL_INTERVAL_SEC = 0.1
 PORT_RANGE = range(20_000, 30_000)
 """Below the ephemeral range, so that no outgoing connection takes a port while its process restarts."""
 
@@ -71,9 +72,21 @@ class Stack:
             with suppress(ProcessLookupError):
                 os.killpg(process.pid, signal.SIGKILL)
             process.wait()
+        # gunicorn's worker holds the listening socket a moment longer than its parent.
+        if "api" in names:
+            wait_until(lambda: not is_port_open(self.layout.api_port))
 
     def migrate_database(self) -> None:
         subprocess.run(build_commands(self.layout)["migrate"], cwd=BACKEND_DIRECTORY, env=self.environment, check=True)
+
+    def list_child_processes(self, name: str) -> list[psutil.Process]:
+        """Return gunicorn's workers or Celery's pool."""
+        return psutil.Process(self.processes[name].pid).children()
+
+    def read_peak_memory_mb(self, name: str) -> float:
+        """Return the largest resident size that a child process has had. Only Linux reports it."""
+        statuses = [Path(f"/proc/{process.pid}/status").read_text() for process in self.list_child_processes(name)]
+        return max(int(status.split("VmHWM:")[1].split()[0]) / 1024 for status in statuses)
 
     def get_log_file(self, name: str) -> Path:
         return self.layout.data_directory / f"{name}.log"
@@ -109,6 +122,7 @@ def run_stack(
         redis_port=find_free_port(),
         transcription_process_count=transcription_process_count,
     )
+    data_directory.mkdir(parents=True, exist_ok=True)
     stack = Stack(layout, environment or {})
     try:
         if "api" in process_names:

@@ -22,6 +22,7 @@ from scorelark.server.openapi import init_openapi
 from scorelark.server.playback import routes as playback_routes
 from scorelark.server.rate_limits import init_rate_limits
 from scorelark.server.revisions import routes as revision_routes
+from scorelark.server.schemas import PydanticJsonProvider
 from scorelark.server.services import Services
 from scorelark.server.settings import Settings
 from scorelark.server.share_links import routes as share_link_routes
@@ -31,7 +32,7 @@ from scorelark.server.task_queue import init_task_queue
 from scorelark.server.transcriptions import routes as transcription_routes
 
 MAX_JSON_BODY_BYTES = 2 * 1024 * 1024
-GZIP_LEVEL = 3
+COMPRESSION_CONFIG = {"COMPRESS_ALGORITHM": "gzip", "COMPRESS_LEVEL": 3, "COMPRESS_MIN_SIZE": 2000}
 
 BLUEPRINTS = (
     auth_routes.blueprint,
@@ -50,9 +51,10 @@ BLUEPRINTS = (
 
 
 def create_app(settings: Settings, services: Services) -> APIFlask:
-    app = APIFlask(__name__, title="Scorelark", version=version("scorelark"), docs_path=None, static_folder=None)
+    app = APIFlask(__name__, title="Scorelark", version=version("scorelark"), docs_path=None)
+    app.json = PydanticJsonProvider(app)
     app.extensions.update(settings=settings, services=services)
-    app.config.update(MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES, COMPRESS_ALGORITHM="gzip", COMPRESS_LEVEL=GZIP_LEVEL)
+    app.config.update(COMPRESSION_CONFIG, MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES)
 
     init_request_log(app)
     init_error_handlers(app)

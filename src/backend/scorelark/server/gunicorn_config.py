@@ -1,6 +1,9 @@
 """Settings for `gunicorn --config python:scorelark.server.gunicorn_config`."""
 
-MAX_SOCKET_COUNT = 200
+import gc
+
+MAX_SOCKET_COUNT = 100
+"""Each socket takes four threads and 0.25 MB. The clients beyond this count poll."""
 HTTP_THREAD_COUNT = 56
 
 worker_class = "gthread"
@@ -10,3 +13,8 @@ keepalive = 75
 # An open socket delays shutdown by this long.
 graceful_timeout = 5
 control_socket_disable = True
+
+
+def post_worker_init(_worker: object) -> None:
+    """Exempt the imported modules from the garbage collections that work on a large score triggers."""
+    gc.freeze()

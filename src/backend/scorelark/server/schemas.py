@@ -4,8 +4,10 @@ import re
 from typing import Annotated, Any
 
 from apiflask import FileSchema
+from flask.json.provider import DefaultJSONProvider
 from pydantic import BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
+from pydantic_core import from_json
 
 SEPARATOR_PATTERN = re.compile(r"[\s\x00-\x1f\x7f-\x9f\ufeff\ufffe\uffff]+")
 BINARY_FILE = FileSchema(type="string", format="binary")
@@ -13,6 +15,12 @@ BINARY_FILE = FileSchema(type="string", format="binary")
 IdempotencyKey = Annotated[
     str, Field(pattern=r"^[!-~]{1,100}$", description="A repeated request with the same key returns the first result.")
 ]
+
+
+class PydanticJsonProvider(DefaultJSONProvider):
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        """Unlike `json.loads`, treat deep nesting and lone surrogates as malformed JSON."""
+        return from_json(s)
 
 
 class ApiModel(BaseModel):

@@ -7,10 +7,10 @@ from uuid import UUID
 
 import sqlalchemy as sa
 from apiflask import HTTPTokenAuth
-from flask import Flask
+from flask import Flask, request
 from flask_jwt_extended import JWTManager, decode_token, get_current_user, verify_jwt_in_request
 from flask_jwt_extended.exceptions import JWTExtendedException
-from jwt import PyJWTError
+from jwt import Key, PyJWTError
 
 from scorelark.server.accounts.models import AuthSession, User
 from scorelark.server.database import db, release_connection
@@ -20,6 +20,7 @@ from scorelark.server.settings import Settings
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=30)
 REFRESH_TOKEN_LIFETIME = timedelta(days=90)
 SESSION_CLAIM = "sid"
+CSRF_HEADER = "X-CSRF-Token"
 
 token_auth = HTTPTokenAuth()
 
@@ -32,7 +33,7 @@ class Caller:
 
 def init_authentication(app: Flask, settings: Settings) -> None:
     app.config.update(
-        JWT_SECRET_KEY=settings.secret_key.get_secret_value(),
+        JWT_SECRET_KEY=Key.load(settings.secret_key.get_secret_value(), "HS256"),
         JWT_ACCESS_TOKEN_EXPIRES=ACCESS_TOKEN_LIFETIME,
         JWT_REFRESH_TOKEN_EXPIRES=REFRESH_TOKEN_LIFETIME,
         JWT_TOKEN_LOCATION=["headers", "cookies"],
@@ -69,6 +70,9 @@ token_auth.verify_token(authenticate_access_token)
 
 def authenticate_refresh_token(*, accepts_access_token: bool = False) -> Caller:
     """Verify the request's bearer token, or else its refresh cookie and CSRF header."""
+    # Flask-JWT-Extended's comparison raises TypeError for any other text.
+    if not request.headers.get(CSRF_HEADER, "").isascii():
+        raise ApiError(ErrorCode.UNAUTHORIZED, f"{CSRF_HEADER} is not ASCII")
     try:
         verify_jwt_in_request(refresh=True, verify_type=not accepts_access_token)
     except (JWTExtendedException, PyJWTError) as error:

@@ -3,7 +3,7 @@
 import secrets
 from datetime import timedelta
 from hashlib import sha256
-from threading import Lock
+from threading import BoundedSemaphore
 
 import sqlalchemy as sa
 from werkzeug.security import check_password_hash, generate_password_hash
@@ -13,19 +13,21 @@ from scorelark.server.database import begin_write, db, get_current_time, release
 from scorelark.server.errors import ApiError, ErrorCode
 
 RESET_TOKEN_LIFETIME = timedelta(hours=1)
+HASH_METHOD = "scrypt:8192:8:10"
+"""2.5 times the work of Werkzeug's default, in 8 MB instead of 32."""
+MAX_CONCURRENT_HASH_COUNT = 2
 
-# scrypt needs 32 MB per hash, so a burst of sign-ins must not hash in parallel.
-hashing_lock = Lock()
+hashing_semaphore = BoundedSemaphore(MAX_CONCURRENT_HASH_COUNT)
 
 
 def hash_password(password: str) -> str:
-    with hashing_lock:
-        return generate_password_hash(password)
+    with hashing_semaphore:
+        return generate_password_hash(password, HASH_METHOD)
 
 
 def verify_password(user: User, password: str) -> bool:
     release_connection()
-    with hashing_lock:
+    with hashing_semaphore:
         return check_password_hash(user.password_hash, password)
 
 

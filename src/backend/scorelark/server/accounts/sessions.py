@@ -7,7 +7,7 @@ import sqlalchemy as sa
 from flask import Response, jsonify, request
 from flask_jwt_extended import create_access_token, create_refresh_token, set_refresh_cookies
 
-from scorelark.server.accounts.authentication import REFRESH_TOKEN_LIFETIME, SESSION_CLAIM, Caller
+from scorelark.server.accounts.authentication import CSRF_HEADER, REFRESH_TOKEN_LIFETIME, SESSION_CLAIM, Caller
 from scorelark.server.accounts.locking import begin_user_write
 from scorelark.server.accounts.models import AuthSession, User
 from scorelark.server.accounts.schemas import TokenResponse
@@ -61,7 +61,7 @@ def purge_expired_sessions() -> None:
 
 def build_token_response(tokens: Tokens, uses_cookie: bool) -> Response:
     # Another site's form cannot send the JSON content type, so it cannot sign a visitor in to its own account.
-    if not (uses_cookie and (request.is_json or "X-CSRF-Token" in request.headers)):
+    if not (uses_cookie and (request.is_json or CSRF_HEADER in request.headers)):
         return jsonify(TokenResponse.model_validate(tokens).model_dump())
     response = jsonify(TokenResponse(access_token=tokens.access_token, refresh_token=None).model_dump())
     set_refresh_cookies(response, tokens.refresh_token)

@@ -77,9 +77,7 @@ def decode_transaction(receipt: str, root: x509.Certificate) -> Transaction:
     return Transaction.model_validate(jwt.decode(receipt, public_key, algorithms=["ES256"]))
 
 
-def verify_certificate_chain(
-    header: TransactionHeader, root: x509.Certificate, signed_at: datetime
-) -> EllipticCurvePublicKey:
+def verify_certificate_chain(header: TransactionHeader, root: x509.Certificate, signed_at: datetime) -> jwt.Key:
     """Return the signer's public key. The root in `header` is ignored."""
     signer, intermediate = (x509.load_der_x509_certificate(b64decode(text)) for text in header.x5c[:2])
     policy = verification.PolicyBuilder().store(verification.Store([root])).time(signed_at)
@@ -93,4 +91,4 @@ def verify_certificate_chain(
     public_key = signer.public_key()
     if not isinstance(public_key, EllipticCurvePublicKey):
         raise ValueError(f"signer key type={type(public_key).__name__} does not support ES256")
-    return public_key
+    return jwt.Key.load(public_key, "ES256")

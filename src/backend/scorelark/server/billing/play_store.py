@@ -108,7 +108,7 @@ class PlayStoreVerifier:
             "iat": get_current_time(),
             "exp": get_current_time() + ASSERTION_LIFETIME,
         }
-        assertion = jwt.encode(claims, account.private_key.get_secret_value(), algorithm="RS256")
+        assertion = jwt.encode(claims, jwt.Key.load(account.private_key.get_secret_value(), "RS256"), "RS256")
         form = {"grant_type": OAUTH_GRANT_TYPE, "assertion": assertion}
         response = requests.post(account.token_uri, data=form, timeout=REQUEST_TIMEOUT_SEC)
         response.raise_for_status()

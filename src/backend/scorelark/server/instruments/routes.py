@@ -9,7 +9,7 @@ blueprint = APIBlueprint("instruments", __name__)
 
 
 @blueprint.get("/instruments")
-@blueprint.output(list[InstrumentResponse])
+@blueprint.output(list[InstrumentResponse])  # type: ignore[arg-type]
 def list_instruments() -> list[InstrumentResponse]:
     """List the instruments in score order."""
     return [describe_instrument(instrument) for instrument in INSTRUMENTS.values()]

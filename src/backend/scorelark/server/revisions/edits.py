@@ -10,7 +10,6 @@ from scorelark.server.revisions.files import load_revision
 
 MAX_CORRECTION_COUNT = 50
 """Each correction may notate the whole score again, so this bounds the time of a request."""
-CACHED_CORRECTION_COUNT = 2
 
 
 def apply_edit(file_key: str, operations: tuple[Operation, ...]) -> Revision:
@@ -25,6 +24,6 @@ def apply_edit(file_key: str, operations: tuple[Operation, ...]) -> Revision:
     return apply_operations(apply_prefix(file_key, operations[:prefix_length]), operations[prefix_length:])
 
 
-@lru_cache(CACHED_CORRECTION_COUNT)
+@lru_cache(maxsize=1)
 def apply_prefix(file_key: str, operations: tuple[Operation, ...]) -> Revision:
     return apply_operations(load_revision(file_key), operations)

@@ -6,6 +6,7 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from functools import lru_cache
 from pathlib import Path
+from threading import Lock
 
 from flask import Response
 
@@ -16,7 +17,10 @@ from scorelark.server.database import release_connection
 from scorelark.server.revisions.models import ScoreRevision
 
 COMPRESSION_LEVEL = 3
-CACHED_REVISION_COUNT = 3
+CACHED_REVISION_COUNT = 2
+
+# Parsing a large score briefly needs 25 MB, and a viewer requests several of its chunk pages at once.
+parsing_lock = Lock()
 
 
 @dataclass(frozen=True)
@@ -39,8 +43,13 @@ def read_document(file_key: str) -> bytes:
     return gzip.decompress(storage.get_path(file_key).read_bytes())
 
 
-@lru_cache(CACHED_REVISION_COUNT)
 def load_revision(file_key: str) -> Revision:
+    with parsing_lock:
+        return parse_revision_file(file_key)
+
+
+@lru_cache(CACHED_REVISION_COUNT)
+def parse_revision_file(file_key: str) -> Revision:
     return parse_revision(read_document(file_key))
 
 

@@ -57,8 +57,10 @@ def build_preview(score_revision: ScoreRevision, request: PreviewRevisionRequest
 
 
 def find_changed_notes(base: Revision, edited: Revision) -> list[Note]:
-    base_notes = set(base.notes)
-    return [note for note in edited.notes if note not in base_notes]
+    base_notes = {note.id: note for note in base.notes}
+    # An untouched note is the same object, which is much faster to test than equality.
+    replaced_notes = [note for note in edited.notes if note is not base_notes.get(note.id)]
+    return [note for note in replaced_notes if note != base_notes.get(note.id)]
 
 
 def find_deleted_note_ids(base: Revision, edited: Revision) -> list[str]:

@@ -27,7 +27,7 @@ blueprint = APIBlueprint("revisions", __name__, url_prefix="/transcriptions/<uui
 
 @blueprint.get("")
 @blueprint.auth_required(token_auth)
-@blueprint.output(list[RevisionSummaryResponse])
+@blueprint.output(list[RevisionSummaryResponse])  # type: ignore[arg-type]
 def list_revisions(transcription_id: UUID) -> Sequence[ScoreRevision]:
     """List the history, newest first."""
     return service.list_revisions(get_owned_transcription(get_user_id(), transcription_id))

@@ -15,8 +15,8 @@ from scorelark.server.revisions.edits import apply_edit
 from scorelark.server.revisions.files import StagedRevision, load_revision, stage_revision
 from scorelark.server.revisions.models import RevisionAuthor, ScoreRevision
 from scorelark.server.revisions.schemas import SaveRevisionRequest
-from scorelark.server.transcriptions.lifecycle import publish_change
-from scorelark.server.transcriptions.models import Transcription
+from scorelark.server.transcriptions.lifecycle import publish_change, set_status
+from scorelark.server.transcriptions.models import Part, Transcription, TranscriptionStatus
 from scorelark.server.transcriptions.queries import get_owned_transcription
 
 
@@ -44,11 +44,29 @@ def select_revisions(transcription_id: UUID) -> sa.Select[ScoreRevision]:
     return sa.select(ScoreRevision).filter_by(transcription_id=transcription_id)
 
 
+def find_saved_revision(transcription: Transcription, idempotency_key: str | None) -> ScoreRevision | None:
+    if idempotency_key is None:
+        return None
+    return db.session.scalar(select_revisions(transcription.id).filter_by(idempotency_key=idempotency_key))
+
+
+def add_first_revision(transcription: Transcription, staged_revision: StagedRevision) -> None:
+    """Store the engine's result, which makes the transcription ready."""
+    append_revision(transcription, staged_revision, ScoreRevision(created_by=RevisionAuthor.AI))
+    transcription.parts = build_part_rows(staged_revision.document)
+    set_status(transcription, TranscriptionStatus.READY)
+
+
+def build_part_rows(revision: Revision) -> list[Part]:
+    return [
+        Part(id=part.id, instrument=part.instrument, display_name=part.display_name, has_tab=part.has_tab, order=index)
+        for index, part in enumerate(revision.parts)
+    ]
+
+
 def save_edit(transcription: Transcription, request: SaveRevisionRequest) -> ScoreRevision:
-    if request.idempotency_key:
-        query = select_revisions(transcription.id).filter_by(idempotency_key=request.idempotency_key)
-        if saved_revision := db.session.scalar(query):
-            return saved_revision
+    if saved_revision := find_saved_revision(transcription, request.idempotency_key):
+        return saved_revision
     check_base_is_current(transcription, request.base_revision_number)
     base = get_current_revision(transcription)
     release_connection()
@@ -76,6 +94,8 @@ def commit_revision(transcription: Transcription, revision: Revision, row: Score
     """Save `revision`, unless a concurrent save has taken its number."""
     with stage_revision(revision) as staged_revision, begin_user_write(transcription.user_id):
         transcription = get_owned_transcription(transcription.user_id, transcription.id)
+        if saved_revision := find_saved_revision(transcription, row.idempotency_key):
+            return saved_revision
         check_base_is_current(transcription, revision.number - 1)
         append_revision(transcription, staged_revision, row)
         publish_change(transcription)

@@ -17,6 +17,7 @@ from scorelark.server.transcriptions.models import Transcription
 from scorelark.server.transcriptions.queries import get_owned_transcription
 
 blueprint = APIBlueprint("share_links", __name__, tag="View links")
+authenticate_optionally = blueprint.auth_required(token_auth, optional=True)  # type: ignore[arg-type]
 
 
 def resolve_link(token: str) -> ShareLink:
@@ -48,7 +49,7 @@ def revoke_share_link(transcription_id: UUID) -> None:
 
 
 @blueprint.get("/shared/<token>")
-@blueprint.auth_required(token_auth, optional=True)
+@authenticate_optionally
 @blueprint.output(SharedTranscriptionResponse)
 def get_shared_transcription(token: str) -> Transcription:
     """Open a view link. Only a demo's link requires a sign-in, with any account."""
@@ -56,7 +57,7 @@ def get_shared_transcription(token: str) -> Transcription:
 
 
 @blueprint.get("/shared/<token>/revisions/current")
-@blueprint.auth_required(token_auth, optional=True)
+@authenticate_optionally
 @blueprint.output(RevisionResponse)
 def get_shared_revision(token: str) -> Response:
     """Get the latest revision behind a view link."""
@@ -64,7 +65,7 @@ def get_shared_revision(token: str) -> Response:
 
 
 @blueprint.get("/shared/<token>/revisions/<int:number>/chunks")
-@blueprint.auth_required(token_auth, optional=True)
+@authenticate_optionally
 @blueprint.input(ChunkRange, location="query", arg_name="chunk_range")
 @blueprint.output(ChunkPageResponse)
 def list_shared_chunks(token: str, number: int, chunk_range: ChunkRange) -> ChunkPageResponse:

@@ -1,4 +1,4 @@
-"""The transcription job. This is the only server module that imports the engine's models.
+"""The transcription job. Only the transcription worker imports this module, and with it the engine.
 
 The transcription is ready before its stems are separated. If the worker dies after that, the next attempt
 repeats the analysis only to obtain the stems, and leaves the saved score alone.
@@ -21,8 +21,7 @@ from scorelark.server.jobs.leases import Lease, begin_leased_write
 from scorelark.server.jobs.models import JobKind
 from scorelark.server.jobs.runner import run_next_job
 from scorelark.server.revisions.files import stage_revision
-from scorelark.server.revisions.models import RevisionAuthor, ScoreRevision
-from scorelark.server.revisions.service import append_revision
+from scorelark.server.revisions.service import add_first_revision
 from scorelark.server.services import get_services
 from scorelark.server.sources.models import Source
 from scorelark.server.storage import FileStatus
@@ -31,7 +30,6 @@ from scorelark.server.transcriptions.models import Part, Transcription, Transcri
 from scorelark.server.transcriptions.progress import ProgressReporter
 from scorelark.server.transcriptions.warm_up import warm_up_engine
 
-# An inference session does not survive a fork, so each worker process loads its own.
 worker_process_init.connect(warm_up_engine)
 
 
@@ -80,19 +78,7 @@ def charge_measured_duration(lease: Lease) -> Transcription:
 
 def store_score(lease: Lease, revision: Revision) -> None:
     with stage_revision(revision) as staged_revision, begin_leased_write(lease):
-        transcription = db.session.get_one(Transcription, lease.subject_id)
-        append_revision(transcription, staged_revision, ScoreRevision(created_by=RevisionAuthor.AI))
-        transcription.parts = [
-            Part(
-                id=part.id,
-                instrument=part.instrument,
-                display_name=part.display_name,
-                has_tab=part.has_tab,
-                order=index,
-            )
-            for index, part in enumerate(revision.parts)
-        ]
-        lifecycle.set_status(transcription, TranscriptionStatus.READY)
+        add_first_revision(db.session.get_one(Transcription, lease.subject_id), staged_revision)
 
 
 def store_stems(lease: Lease, samples: StereoSamples, result: TranscriptionResult) -> None:
