@@ -41,7 +41,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   webServer: {
-    command: `node scripts/dev.mjs --no-seed --only server,${TESTED_CLIENTS.join(',')}`,
+    command: `node scripts/dev.mjs --no-seed --build --only server,${TESTED_CLIENTS.join(',')}`,
     env: {
       SCORELARK_PORT_OFFSET: String(TEST_PORT_OFFSET),
       SCORELARK_DATA_DIRECTORY: DATA_DIRECTORY,

@@ -1,4 +1,5 @@
-// Starts the development stack: npm run dev [-- --only server,browser,phone,metro] [--no-seed]
+// Starts the development stack: npm run dev [-- --only server,browser,phone,metro] [--no-seed] [--build]
+// With --build, the browser version is built once and served without hot reloading.
 import { resolve } from 'node:path'
 import { PassThrough } from 'node:stream'
 import { fileURLToPath } from 'node:url'
@@ -32,10 +33,11 @@ const MIGRATION = { name: 'migrate', command: `${PYTHON} dev.processes migrate` 
 const SCORE_PAGE_BUILD = { name: 'score-view', command: 'npm run build -w @scorelark/score-view' }
 
 /**
- * @param {boolean} shouldSeed
+ * @param {{ shouldSeed: boolean, shouldBuild: boolean }} options
  * @returns {Record<string, { setup?: DevProcess, processes: DevProcess[] }>}
  */
-function defineComponents(shouldSeed) {
+function defineComponents({ shouldSeed, shouldBuild }) {
+  const frontendScript = `${shouldBuild ? 'preview' : 'dev'} -w @scorelark/frontend`
   const seedPrefix = shouldSeed ? `${PYTHON} dev.seed && ` : ''
   return {
     server: {
@@ -53,7 +55,7 @@ function defineComponents(shouldSeed) {
       ],
     },
     browser: {
-      processes: [defineClient('browser', 'dev -w @scorelark/frontend', `${FRONTEND_URL}/app/`)],
+      processes: [defineClient('browser', frontendScript, `${FRONTEND_URL}/app/`)],
     },
     phone: {
       setup: SCORE_PAGE_BUILD,
@@ -80,9 +82,16 @@ function defineClient(name, npmScript, url) {
 
 function selectComponents() {
   const { values } = parseArgs({
-    options: { only: { type: 'string' }, 'no-seed': { type: 'boolean' } },
+    options: {
+      only: { type: 'string' },
+      'no-seed': { type: 'boolean' },
+      build: { type: 'boolean' },
+    },
   })
-  const components = defineComponents(!values['no-seed'])
+  const components = defineComponents({
+    shouldSeed: !values['no-seed'],
+    shouldBuild: Boolean(values.build),
+  })
   const allNames = Object.keys(components)
   return (values.only?.split(',') ?? allNames).map(
     (name) =>
@@ -109,7 +118,10 @@ async function runProcesses(processes, killOthersOn) {
   const { default: concurrently } = await import('concurrently')
   const commands = processes.map(({ name, command }) => ({ name, command, env: ENVIRONMENT }))
   // After Ctrl-C the output is dropped, because it only says that the processes have lost each other.
-  const outputStream = new PassThrough().on('data', (text) => isInterrupted || process.stdout.write(text))
+  const outputStream = new PassThrough().on(
+    'data',
+    (text) => isInterrupted || process.stdout.write(text)
+  )
   const options = { cwd: ROOT_DIRECTORY, prefixColors: ['auto'], killOthersOn, outputStream }
   await concurrently(commands, options).result.catch(() => process.exit(isInterrupted ? 0 : 1))
 }
