@@ -10,6 +10,7 @@ MAX_PHRASE_SEC = {Difficulty.EASY: 8, Difficulty.MEDIUM: 10, Difficulty.FULL: 12
 BREATH_STEPS = STEPS_PER_BEAT
 OMITTED_NOTE_COST = 3.0
 MID_MEASURE_COST = 1.0
+OFF_BEAT_COST = 1.0
 EARLY_BREATH_COST = 2.0
 """For a breath at the very start of the phrase; it falls to zero at the phrase's limit."""
 
@@ -42,6 +43,7 @@ def choose_entry_step(phrase: Sequence[GridNote], downbeat_steps: set[int]) -> i
         return (
             OMITTED_NOTE_COST * omitted_count
             + MID_MEASURE_COST * (step not in downbeat_steps)
+            + OFF_BEAT_COST * (step % STEPS_PER_BEAT > 0)
             + EARLY_BREATH_COST * remaining_fraction
         )
 
@@ -49,5 +51,7 @@ def choose_entry_step(phrase: Sequence[GridNote], downbeat_steps: set[int]) -> i
 
 
 def cut_before_breath(phrase: Sequence[GridNote], entry_step: int) -> list[GridNote]:
+    """Return the part of `phrase` before a rest that starts on a beat and lasts until `entry_step`."""
     end_step = entry_step - BREATH_STEPS
+    end_step -= end_step % STEPS_PER_BEAT
     return [replace(note, end_step=min(note.end_step, end_step)) for note in phrase if note.start_step < end_step]

@@ -22,8 +22,8 @@ MAX_NOTE_WEIGHT = 2
 """A long note resists displacement up to this many times more than a short one."""
 WEAK_SLOT_COST = 1.2
 """For an onset between the eighths."""
-SYNCOPATION_COST = 1.5
-"""For such an onset that does not lead straight into another."""
+SYNCOPATION_COST = 2.5
+"""For such an onset that does not lead straight into another, or that comes just after an empty beat."""
 OMISSION_COST_PER_SEC = 30.0
 MIN_LINE_VELOCITY = 84
 
@@ -69,7 +69,9 @@ def choose_start_steps(notes: Sequence[PerformedNote], grid: SongGrid, slot_step
     intervals = steps[1:, None, :] - steps[:-1, :, None]
     omission_costs = OMISSION_COST_PER_SEC * np.diff([note.start_sec for note in notes])[:, None, None]
     transition_costs = np.where(intervals < 0, np.inf, omission_costs * (intervals == 0))
-    transition_costs += SYNCOPATION_COST * (is_weak[:-1, :, None] & (intervals > slot_steps))
+    follows_beat = is_weak & (steps % STEPS_PER_BEAT == slot_steps)
+    is_syncopated = (is_weak[:-1, :, None] | follows_beat[1:, None, :]) & (intervals > slot_steps)
+    transition_costs += SYNCOPATION_COST * is_syncopated
     return [
         int(row[index]) for row, index in zip(steps, find_cheapest_path(state_costs, transition_costs), strict=True)
     ]

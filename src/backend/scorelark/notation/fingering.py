@@ -112,7 +112,7 @@ def reduce_to_playable(chord: list[Note], fretboard: Fretboard) -> list[Note]:
     return chord
 
 
-@lru_cache(maxsize=8192)
+@lru_cache(maxsize=2048)
 def list_grips(
     pitches: tuple[int, ...], current_shape: tuple[StringFret | None, ...], fretboard: Fretboard, is_lead: bool
 ) -> Grips:
@@ -149,7 +149,7 @@ def compute_shape_costs(pitches: tuple[int, ...], fretboard: Fretboard, is_lead:
         note_costs += FRETTED_NOTE_COST * (frets > 0)
     note_costs += LITTLE_FINGER_COST * (frets >= hand_positions + FINGER_COUNT - 1)
     position_costs = compute_position_costs(fretboard, is_lead)
-    grip_costs = np.array([compute_grip_cost(shape) for shape in shapes])
+    grip_costs = np.array([compute_grip_cost(shape, pitches) for shape in shapes])
     return np.asarray(note_costs.sum(axis=1) + position_costs + grip_costs[:, None])
 
 
@@ -160,8 +160,9 @@ def compute_position_costs(fretboard: Fretboard, is_lead: bool) -> FloatArray:
     return np.asarray(POSITION_COST * distances + HIGH_POSITION_COST * (hand_positions - LAST_MIDDLE_POSITION).clip(0))
 
 
-def compute_grip_cost(shape: ChordShape) -> float:
-    """A gap between the strings of a chord costs the same at any width, because fingers pluck a bass note anywhere."""
-    strings = sorted(position.string for position in shape)
+def compute_grip_cost(shape: ChordShape, pitches: tuple[int, ...]) -> float:
+    """Charge each gap between the strings of a chord. A bass note far below the rest is the thumb's, on any string."""
+    has_separate_bass = len(pitches) > 1 and pitches[1] - pitches[0] > 12
+    strings = sorted(position.string for position in (shape[1:] if has_separate_bass else shape))
     gap_count = sum(second - first > 1 for first, second in pairwise(strings))
     return STRING_GAP_COST * gap_count + UNPLAYABLE_COST * (not is_playable(shape))

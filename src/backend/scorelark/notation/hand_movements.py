@@ -36,21 +36,22 @@ class Grips:
 
 
 def compute_movement_costs(chords: Sequence[Sequence[Note]], grips_by_chord: Sequence[Grips]) -> FloatArray:
-    """Return costs of shape (chord - 1, previous grip, grip)."""
-    hand_positions = np.array([grips.hand_positions for grips in grips_by_chord])
+    """Return costs of shape (chord - 1, previous grip, grip). Narrow types keep a long part within a few MB."""
+    hand_positions = np.array([grips.hand_positions for grips in grips_by_chord], np.int8)
     distances = np.abs(hand_positions[1:, None, :] - hand_positions[:-1, :, None])
     intervals_sec = np.diff([chord[0].start_sec for chord in chords]).clip(MIN_RINGING_SEC)
     urgencies = np.sqrt(SHIFT_REFERENCE_SEC / intervals_sec).clip(*SHIFT_URGENCY_RANGE)
-    shift_costs = urgencies[:, None, None] * (SHIFT_COST * (distances > 0) + SHIFT_COST_PER_FRET * distances)
-    jump_costs = STRING_JUMP_COST * count_jumped_strings(grips_by_chord)
-    return np.asarray(
-        shift_costs + jump_costs + DAMPING_COST * find_damped_notes(chords, grips_by_chord, distances > 0)
-    )
+    costs = np.float32(SHIFT_COST_PER_FRET) * distances
+    costs += np.float32(SHIFT_COST) * (distances > 0)
+    costs *= urgencies[:, None, None]
+    costs += np.float32(STRING_JUMP_COST) * count_jumped_strings(grips_by_chord)
+    costs += np.float32(DAMPING_COST) * find_damped_notes(chords, grips_by_chord, distances > 0)
+    return np.asarray(costs)
 
 
 def count_jumped_strings(grips_by_chord: Sequence[Grips]) -> NDArray[np.integer]:
-    first_strings = np.array([grips.strings.min(axis=1) for grips in grips_by_chord])
-    last_strings = np.array([grips.strings.max(axis=1) for grips in grips_by_chord])
+    first_strings = np.array([grips.strings.min(axis=1) for grips in grips_by_chord], np.int8)
+    last_strings = np.array([grips.strings.max(axis=1) for grips in grips_by_chord], np.int8)
     downward_distances = first_strings[1:, None, :] - last_strings[:-1, :, None]
     upward_distances = first_strings[:-1, :, None] - last_strings[1:, None, :]
     return np.asarray(np.maximum(downward_distances, upward_distances) - 1).clip(0)

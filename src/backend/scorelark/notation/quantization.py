@@ -45,6 +45,8 @@ ERROR_CORRELATION = 0.3
 DEGREES_OF_FREEDOM = 6
 """Timing errors follow Student's t-distribution, so one late note does not force a finer subdivision."""
 SYNCOPATION_COST = 1.3
+HELD_SYNCOPATION_COST = 1.5
+"""Added when such an onset lasts over a beat: a long note just before the beat is usually an early entry."""
 LATE_ENTRY_COST = 1.5
 """For a beat whose first onset is just after it, which takes a short rest or tie to write."""
 TUPLET_CHANGE_COST = 1.0
@@ -168,10 +170,12 @@ def compute_irregularity_costs(candidates: Candidates, intervals_ticks: IntArray
     """Charge a weak onset that does not lead into the next slot, and a change between duple and triple division."""
     metrical_units_ticks = np.gcd(candidates.ticks, candidates.beat_ticks)[:-1, :, None]
     is_syncopated = (3 * metrical_units_ticks <= candidates.beat_ticks) & (intervals_ticks > metrical_units_ticks)
+    is_held_syncopation = is_syncopated & (intervals_ticks > candidates.beat_ticks)
+    syncopation_costs = SYNCOPATION_COST * is_syncopated + HELD_SYNCOPATION_COST * is_held_syncopation
     is_divided = candidates.slot_counts > 1
     changes_division = compute_pairwise_differences((candidates.slot_counts % 3 == 0).astype(int)) != 0
     changes_division &= is_divided[:-1, :, None] & is_divided[1:, None, :]
-    return np.asarray(SYNCOPATION_COST * is_syncopated + TUPLET_CHANGE_COST * changes_division)
+    return np.asarray(syncopation_costs + TUPLET_CHANGE_COST * changes_division)
 
 
 def estimate_style(candidates: Candidates, subdivisions: list[Subdivision], path: list[int]) -> PlayingStyle:

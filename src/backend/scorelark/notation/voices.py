@@ -16,6 +16,7 @@ UPPER_LINE, LOWER_LINE = 1, -1
 MIN_OVERLAP_BEATS = 0.6
 """A shorter overlap with the next note is legato playing."""
 MIN_HELD_MEASURE_FRACTION = 0.6
+MAX_BROKEN_CHORD_INTERVAL = 9
 LINE_RANGE_SEMITONES = 2
 """A short note joins the held line when it is at most this far inside the line's innermost held note."""
 
@@ -78,11 +79,20 @@ def list_held_notes(chords: list[list[Note]], direction: int, beat_ticks: int) -
             direction * (note.pitch_midi - inner.pitch_midi) > LINE_RANGE_SEMITONES for inner in inner_notes
         )
         ringing_count = sum(is_held_over(*pair, beat_ticks) for pair in pairwise(inner_notes))
-        is_arpeggio = 3 * ringing_count >= len(inner_notes)
+        is_arpeggio = 3 * ringing_count >= len(inner_notes) or starts_broken_chord(
+            chords[index], inner_notes[0], beat_ticks
+        )
         is_inside_held_note = any(is_held_over(earlier, note, beat_ticks) for earlier in outer_notes[:index])
         if stays_outside and not is_arpeggio and not is_inside_held_note:
             held_notes.append(note)
     return held_notes
+
+
+def starts_broken_chord(chord: list[Note], next_note: Note, beat_ticks: int) -> bool:
+    """Whether a single note leads straight into a near one, as in an Alberti bass, which is held but written short."""
+    is_immediate = 2 * (next_note.start_tick - chord[0].start_tick) <= beat_ticks
+    is_near = abs(next_note.pitch_midi - chord[0].pitch_midi) <= MAX_BROKEN_CHORD_INTERVAL
+    return len(chord) == 1 and is_immediate and is_near
 
 
 def complete_line(chords: list[list[Note]], held_notes: list[Note], direction: int) -> list[Note]:

@@ -35,6 +35,14 @@ def test_musescore_reads_every_note_of_the_music_xml_file(tmp_path):
     assert read_music_xml_notes(root, revision.start_tick) == list_expected_notes(revision)
 
 
+def test_musescore_keeps_the_frets_of_a_bass_guitar(tmp_path):
+    revision = build_revision({"bass_guitar": "E1:1 G1 C2 F2"})
+
+    root = import_into_musescore(revision, ExportFormat.MUSICXML, tmp_path)
+
+    assert root.xpath(".//fret/text()") == [str(note.string_fret.fret) for note in revision.notes]
+
+
 def test_musescore_reads_every_note_of_the_guitar_pro_file(tmp_path):
     revision = build_band_revision()
 

@@ -33,6 +33,12 @@ def test_a_title_stays_text(title):
     assert title.replace(" ", "") in read_pdf_text(export_pdf(build_exact_revision({"flute": "C5"}), title=title))
 
 
+def test_a_long_title_without_spaces_is_wrapped():
+    page = read_pdf_pages(export_pdf(build_exact_revision({"flute": "C5"}), title="W" * 80))[0]
+
+    assert len(page.extract_text().splitlines()[0]) < 30
+
+
 @pytest.mark.parametrize("lyric", ["<b>&amp;", "Ёлка", "桜"])
 def test_a_lyric_stays_text(lyric):
     assert lyric in read_pdf_text(export_pdf(change_note(build_exact_revision({"vocals": "C5"}), "n1", lyric=lyric)))

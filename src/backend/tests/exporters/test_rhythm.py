@@ -3,7 +3,7 @@ from dataclasses import replace
 import pytest
 
 from scorelark.exporters.layout.score import lay_out_score
-from scorelark.exporters.layout.voices import lay_out_voices
+from scorelark.exporters.layout.voices import lay_out_voices, merge_voices
 from tests.exporters.builders import build_exact_revision, parse_notes
 
 
@@ -135,3 +135,13 @@ def test_drum_hits_fill_their_beat_without_ties():
     voices = lay_out_first_measure(notes, instrument="drums")
 
     assert [describe_voice(voice) for voice in voices] == ["r4 4 r2", "4 r8 8 r2"]
+
+
+def test_tab_merges_two_voices_into_the_rhythm_of_their_attacks():
+    notes = [*parse_notes("r:1 E4:3"), *parse_notes("A2:2 A2", voice=2)]
+    layout = lay_out_score(build_exact_revision({"acoustic_guitar": notes})).parts[0]
+    measure = layout.measures[0]
+
+    voices = lay_out_voices(layout.instrument, measure, merge_voices(measure.staves[0]))
+
+    assert [describe_voice(voice) for voice in voices] == ["4 4 2"]

@@ -66,6 +66,12 @@ def test_a_held_melody_over_a_moving_line_is_the_first_voice():
     assert [note.pitch_midi for note in select_notes(revision, voice=1)] == [64]
 
 
+def test_the_held_first_note_of_an_alberti_bass_is_no_second_voice():
+    revision = build_revision({"piano": ["C3:2 C3", "r:0.5 G3 E3 G3 r G3 E3 G3", "E5:4"]})
+
+    assert {note.voice for note in revision.notes} == {1}
+
+
 def test_block_chords_have_one_voice():
     revision = build_revision({"piano": "C4+E4+G4:2 D4+F4+A4"})
 

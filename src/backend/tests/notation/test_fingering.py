@@ -42,6 +42,12 @@ def test_a_melody_stays_within_reach_of_a_held_bass_note():
     assert list_string_frets(revision.notes)[:2] == [(6, 3), (1, 3)]
 
 
+def test_a_melody_over_its_own_bass_is_in_the_open_position():
+    revision = build_revision({"acoustic_guitar": "A2+C4:2 D4:1 G2+D4:2 B3:1 E2+G3:1.5 A3:0.5 B3:1"})
+
+    assert max(fret for _, fret in list_string_frets(revision.notes)) == 3
+
+
 def test_of_two_notes_that_need_the_same_string_one_stays():
     assert len(build_revision({"acoustic_guitar": "E2+F2:4"}).notes) == 1
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
-from itertools import pairwise
+from itertools import pairwise, zip_longest
 
 from scorelark.domain.instruments import Instrument
 from scorelark.domain.pitch import transpose_name
@@ -16,7 +16,7 @@ from scorelark.exporters.layout.metric_grid import MetricGrid, build_metric_grid
 from scorelark.exporters.layout.model import Measure, Staff
 from scorelark.exporters.layout.note_marks import NO_MARKS, select_notehead_marks
 from scorelark.exporters.layout.transposition import spell_pitch
-from scorelark.notation.grouping import group_notes
+from scorelark.notation.grouping import group_notes, list_written_chords
 
 STEM_DIRECTIONS: dict[int, StemDirection] = {1: "up", 2: "down"}
 
@@ -47,12 +47,13 @@ def lay_out_voices(instrument: Instrument, measure: Measure, staff: Staff) -> li
 
 def merge_voices(staff: Staff) -> Staff:
     """Return `staff` as one voice in the rhythm of its attacks, which is how TAB is read."""
-    notes = []
-    for note in staff.notes:
-        next_attack_tick = next(
-            (other.start_tick for other in staff.notes if other.start_tick > note.start_tick), note.end_tick
-        )
-        notes.append(replace(note, voice=1, duration_ticks=min(note.end_tick, next_attack_tick) - note.start_tick))
+    chords = list_written_chords(staff.notes)
+    notes: list[Note] = []
+    sounding_until_tick = 0
+    for chord, next_chord in zip_longest(chords, chords[1:]):
+        sounding_until_tick = max(sounding_until_tick, *(note.end_tick for note in chord))
+        end_tick = min(sounding_until_tick, next_chord[0].start_tick) if next_chord else sounding_until_tick
+        notes += [replace(note, voice=1, duration_ticks=end_tick - note.start_tick) for note in chord]
     return replace(staff, notes=notes)
 
 

@@ -32,7 +32,7 @@ def add_attributes(parent: Element, part: WrittenPart, index: int, *, is_first: 
     else:
         for staff in part.staves:
             if staff.get_clef(measure) != staff.get_clef(previous):
-                add_clef(attributes, measure, staff)
+                add_clef(attributes, part, measure, staff)
     if measure.multi_rest_count:
         add_element(add_element(attributes, "measure-style"), "multiple-rest", measure.multi_rest_count)
     if len(attributes) == 0:
@@ -44,21 +44,21 @@ def add_staff_definitions(attributes: Element, part: WrittenPart, measure: Measu
         add_element(attributes, "staves", len(part.staves))
         add_element(attributes, "part-symbol", "bracket" if part.staves[-1].is_tab else "brace")
     for staff in part.staves:
-        add_clef(attributes, measure, staff)
+        add_clef(attributes, part, measure, staff)
     if part.staves[-1].is_tab:
         add_tuning(attributes, part.layout.part, part.staves[-1])
-    if part.layout.instrument.transposition_semitones:
-        add_transposition(attributes, -part.layout.instrument.transposition_semitones)
+    if part.transposition_semitones:
+        add_transposition(attributes, -part.transposition_semitones)
 
 
-def add_clef(attributes: Element, measure: Measure, staff: WrittenStaff) -> None:
+def add_clef(attributes: Element, part: WrittenPart, measure: Measure, staff: WrittenStaff) -> None:
     clef = staff.get_clef(measure)
     sign = CLEF_SIGNS[clef] if clef else TAB_CLEF_SIGN
     element = add_element(attributes, "clef", attributes={"number": staff.number})
     add_element(element, "sign", sign.shape)
     if clef is not Clef.PERCUSSION:
         add_element(element, "line", sign.line)
-    if sign.is_octave_lower:
+    if sign.is_octave_lower or (clef and part.has_octave_clef):
         add_element(element, "clef-octave-change", -1)
 
 

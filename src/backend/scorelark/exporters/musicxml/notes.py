@@ -40,7 +40,7 @@ def add_notehead(
     note = add_element(parent, "note", attributes={"id": staff.format_id(notehead.id)})
     if not is_first:
         add_element(note, "chord")
-    add_pitch(note, notehead, drum)
+    add_pitch(note, part, notehead, drum)
     add_element(note, "duration", event.duration_ticks)
     for tie_type in tie_types:
         add_element(note, "tie", attributes={"type": tie_type})
@@ -70,10 +70,10 @@ def add_notehead(
 
 def get_tie_number(part: WrittenPart, notehead: Notehead) -> int | None:
     """Number the ties of a transposing part, where alphaTab fails to pair them by pitch."""
-    return notehead.note.pitch_midi % MAX_SPANNER_NUMBER + 1 if part.layout.instrument.transposition_semitones else None
+    return notehead.note.pitch_midi % MAX_SPANNER_NUMBER + 1 if part.transposition_semitones else None
 
 
-def add_pitch(note: Element, notehead: Notehead, drum: Drum | None) -> None:
+def add_pitch(note: Element, part: WrittenPart, notehead: Notehead, drum: Drum | None) -> None:
     if drum:
         unpitched = add_element(note, "unpitched")
         add_element(unpitched, "display-step", drum.position.step)
@@ -83,7 +83,7 @@ def add_pitch(note: Element, notehead: Notehead, drum: Drum | None) -> None:
     add_element(pitch, "step", notehead.pitch.step)
     if notehead.pitch.alteration:
         add_element(pitch, "alter", notehead.pitch.alteration)
-    add_element(pitch, "octave", notehead.pitch.octave)
+    add_element(pitch, "octave", notehead.pitch.octave - 1 if part.has_octave_clef else notehead.pitch.octave)
 
 
 def add_voice_and_value(note: Element, staff: WrittenStaff, voice: Voice, event: Event) -> None:

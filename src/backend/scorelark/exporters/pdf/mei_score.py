@@ -24,7 +24,7 @@ from scorelark.exporters.xml_elements import Element, add_element
 MEI_NAMESPACE = "http://www.music-encoding.org/ns/mei"
 TAB_SPACING = "5vu"
 """Keeps a TAB staff nearer to its own notation staff than to the next part."""
-STEMMED_TAB_SPACING = "11vu"
+STEMMED_TAB_SPACING = "18vu"
 BARLINES = {Barline.REGULAR: None, Barline.DOUBLE: "dbl", Barline.FINAL: "end"}
 
 StavesByPartId = dict[str, tuple[WrittenStaff, ...]]

@@ -65,7 +65,12 @@
 }
 
 #set document(title: score.title, author: score.composer, date: none)
-#set text(font: ("Libertinus Serif", "Noto Serif CJK JP"))
+// Libertinus Serif comes with typst, and the others are in the font directory.
+#set text(
+  font: ("Libertinus Serif", "Noto Serif CJK JP", "Noto Naskh Arabic", "Noto Serif Devanagari", "Noto Serif Thai"),
+)
+// A title that comes from a file name may have no spaces, so a line may also break inside a long word.
+#show regex("[^\\s_]{22}|_"): fragment => fragment + box()
 #set block(spacing: 0pt)
 #set par(spacing: 0pt)
 #set page(
