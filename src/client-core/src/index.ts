@@ -28,7 +28,6 @@ export type * from './features/billing/BillingService'
 export * from './features/billing/hooks'
 
 export * from './features/exports/api/createExport'
-export * from './features/exports/api/getCurrentParts'
 export * from './features/exports/api/mailExport'
 export * from './features/exports/api/renderMidiPreview'
 export * from './features/exports/hooks/useExportForm'

@@ -1,13 +1,10 @@
-import { z } from 'zod'
-import type { ServerErrorCode } from './types'
+import type { Schemas, ServerErrorCode } from './types'
 
 export type ErrorCode = ServerErrorCode | 'NETWORK_ERROR' | 'FILE_MISSING'
 
 export const HTTP_OK = 200
 export const HTTP_UNAUTHORIZED = 401
 const HTTP_SERVER_ERROR = 500
-
-const errorBodySchema = z.object({ code: z.string(), message: z.string() })
 
 export class ApiError extends Error {
   readonly code: ErrorCode
@@ -22,16 +19,18 @@ export class ApiError extends Error {
   }
 }
 
+function parseErrorBody(body: unknown): Partial<Schemas['ErrorResponse']> | null {
+  try {
+    return typeof body === 'string' ? JSON.parse(body) : (body as Schemas['ErrorResponse'])
+  } catch {
+    return null
+  }
+}
+
 /** `body` is JSON text or its value. Any other body, such as a proxy's page, is a server error. */
 export function buildResponseError(status: number, body: unknown): ApiError {
-  try {
-    const { code, message } = errorBodySchema.parse(
-      typeof body === 'string' ? JSON.parse(body) : body
-    )
-    return new ApiError(code as ErrorCode, message, status)
-  } catch {
-    return new ApiError('INTERNAL_ERROR', `Response with status=${status} has no code`, status)
-  }
+  const { code, message } = parseErrorBody(body) ?? {}
+  return new ApiError(code ?? 'INTERNAL_ERROR', message ?? `Response has status=${status}`, status)
 }
 
 export function throwNetworkError(error: unknown): never {

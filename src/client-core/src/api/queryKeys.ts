@@ -9,7 +9,6 @@ export const queryKeys = {
   /** The prefix of every single transcription. */
   transcriptions: ['transcription'],
   transcription: (id: string): string[] => ['transcription', id],
-  parts: (revisionId: string): string[] => ['parts', revisionId],
   shareLink: (transcriptionId: string): string[] => ['shareLink', transcriptionId],
   sharedTranscription: (token: string): string[] => ['sharedTranscription', token],
   videoPreview: (videoUrl: string): string[] => ['videoPreview', videoUrl],

@@ -3,7 +3,6 @@ import type { Mutation } from '../../api/Mutation'
 import { queryKeys } from '../../api/queryKeys'
 import type { Entitlement } from '../../api/types'
 import { useClient } from '../../client/ClientProvider'
-import { useAccount } from '../accounts/api/getAccount'
 import { redeemReceipt } from './api/redeemReceipt'
 import type { BillingPlan } from './BillingService'
 
@@ -11,11 +10,6 @@ function useBillingService() {
   const { billing } = useClient()
   if (!billing) throw new Error('The client was created without a billing adapter')
   return billing
-}
-
-/** The entitlement that the server last confirmed. It is cached with the account. */
-export function useEntitlement(): Entitlement | undefined {
-  return useAccount().data?.entitlement
 }
 
 export function usePlans(): UseQueryResult<BillingPlan[]> {

@@ -4,9 +4,11 @@ import type { Account } from '../../../api/types'
 import { useClient } from '../../../client/ClientProvider'
 import { useSession } from '../../../session/useSession'
 
-export function useAccount(): UseQueryResult<Account> {
+/** The account with its plan, usage and entitlement, which stay cached for offline use. */
+export function useAccount(options?: { refetchInterval: number }): UseQueryResult<Account> {
   const { api } = useClient()
   return useQuery({
+    ...options,
     queryKey: queryKeys.account,
     queryFn: async () => (await api.get<Account>('/account')).data,
     enabled: useSession().status === 'signedIn',

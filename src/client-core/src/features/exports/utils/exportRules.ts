@@ -18,7 +18,3 @@ export function getExportAccess(
   if (account.plan !== 'pro') return 'needsPro'
   return transcription.isDemo ? 'needsRerun' : 'allowed'
 }
-
-export function getExportFileUrl(apiUrl: string, exportId: string): string {
-  return `${apiUrl}/exports/${exportId}/file`
-}

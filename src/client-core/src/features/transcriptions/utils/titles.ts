@@ -2,7 +2,7 @@ import { format } from 'date-fns/format'
 import { t } from 'i18next'
 import { z } from 'zod'
 
-export const MAX_TITLE_LENGTH = 80
+const MAX_TITLE_LENGTH = 80
 
 // The server counts code points, whereas `length` counts UTF-16 units.
 const splitCodePoints = (text: string) => Array.from(text)
