@@ -8,7 +8,7 @@
   min-height: var(--size-control);
   padding: 0 var(--space-lg);
   border-radius: var(--radius-control);
-  background: var(--button-background);
+  background-color: var(--button-background);
   font: var(--font-secondary);
   font-weight: 600;
   text-decoration: none;
@@ -16,11 +16,11 @@
   transition: background 0.12s;
 
   &[data-hovered] {
-    background: color-mix(in srgb, var(--color-text) 7%, var(--button-background));
+    background-color: color-mix(in srgb, var(--color-text) 7%, var(--button-background));
   }
 
   &[data-pressed] {
-    background: color-mix(in srgb, var(--color-text) 14%, var(--button-background));
+    background-color: color-mix(in srgb, var(--color-text) 14%, var(--button-background));
   }
 
   &[data-disabled] {

@@ -5,48 +5,36 @@ import { Button as AriaButton, Link, type ButtonProps, type LinkProps } from 're
 import { Spinner } from './Spinner'
 import './Button.css'
 
-interface AppearanceProps {
+interface Appearance {
   variant?: 'primary' | 'secondary' | 'outline' | 'text' | 'danger' | 'danger-secondary'
-  icon?: LucideIcon
   isCompact?: boolean
   className?: string
-  children: ReactNode
 }
+
+type WithAppearance<Props> = Omit<Props, 'className' | 'children'> &
+  Appearance & { icon?: LucideIcon; children: ReactNode }
 
 const ICON_SIZE = 18
 
-export function Button({
-  variant = 'primary',
-  icon: Icon,
-  isCompact,
-  className,
-  children,
-  ...props
-}: AppearanceProps & Omit<ButtonProps, keyof AppearanceProps>) {
+// React Aria's `isPending` leaves an unnamed image in its live region when the button unmounts.
+const PENDING_PROPS = { 'aria-disabled': true, type: 'button', onPress: undefined } as const
+
+function buildClassName({ variant = 'primary', isCompact, className }: Appearance) {
+  return clsx('button', `button--${variant}`, isCompact && 'button--compact', className)
+}
+
+export function Button({ icon: Icon, isPending, children, ...props }: WithAppearance<ButtonProps>) {
   return (
-    <AriaButton
-      {...props}
-      className={clsx('button', `button--${variant}`, isCompact && 'button--compact', className)}
-    >
-      {props.isPending ? <Spinner size={ICON_SIZE} /> : Icon && <Icon size={ICON_SIZE} />}
+    <AriaButton {...props} {...(isPending && PENDING_PROPS)} className={buildClassName(props)}>
+      {isPending ? <Spinner size={ICON_SIZE} /> : Icon && <Icon size={ICON_SIZE} />}
       <span className="button__label">{children}</span>
     </AriaButton>
   )
 }
 
-export function LinkButton({
-  variant = 'primary',
-  icon: Icon,
-  isCompact,
-  className,
-  children,
-  ...props
-}: AppearanceProps & Omit<LinkProps, keyof AppearanceProps>) {
+export function LinkButton({ icon: Icon, children, ...props }: WithAppearance<LinkProps>) {
   return (
-    <Link
-      {...props}
-      className={clsx('button', `button--${variant}`, isCompact && 'button--compact', className)}
-    >
+    <Link {...props} className={buildClassName(props)}>
       {Icon && <Icon size={ICON_SIZE} />}
       <span className="button__label">{children}</span>
     </Link>

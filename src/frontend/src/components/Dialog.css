@@ -11,9 +11,11 @@
 }
 
 .dialog {
+  --dialog-padding: var(--space-xl);
   max-width: 100%;
   max-height: 100%;
   overflow-y: auto;
+  scroll-padding-bottom: 96px;
   border: var(--border);
   border-radius: var(--radius-card);
   background: var(--color-surface);
@@ -24,7 +26,7 @@
   }
 
   .dialog__content[data-rac] {
-    padding: var(--space-xl);
+    padding: var(--dialog-padding);
     outline: none;
   }
 }
@@ -49,12 +51,18 @@
   margin: calc(-1 * var(--space-sm)) calc(-1 * var(--space-sm)) calc(-1 * var(--space-xs)) 0;
 }
 
+/* Stays in view while a long dialog scrolls. */
 .dialog__actions {
+  position: sticky;
+  bottom: 0;
   display: flex;
   flex-wrap: wrap;
   justify-content: end;
   gap: var(--space-sm);
-  margin-top: var(--space-sm);
+  margin: calc(-1 * var(--space-xs)) calc(-1 * var(--dialog-padding))
+    calc(-1 * var(--dialog-padding));
+  padding: var(--space-md) var(--dialog-padding) var(--dialog-padding);
+  background: var(--color-surface);
 }
 
 @media (width <= 720px) {
@@ -64,12 +72,9 @@
   }
 
   .dialog {
+    --dialog-padding: var(--space-lg);
     width: 100%;
     border-radius: var(--radius-card) var(--radius-card) 0 0;
-
-    .dialog__content[data-rac] {
-      padding: var(--space-lg);
-    }
   }
 
   .dialog__actions .button {

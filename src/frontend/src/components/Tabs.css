@@ -29,3 +29,8 @@
     color: var(--color-primary);
   }
 }
+
+/* React Aria also marks the panel while a control inside it has the focus. */
+.tabs__panel[data-rac]:not(:focus) {
+  outline: none;
+}

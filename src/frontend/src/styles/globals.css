@@ -7,6 +7,7 @@
   --color-pressed: color-mix(in srgb, var(--color-text) 11%, transparent);
   --size-header: 60px;
   --size-compact-control: var(--size-control);
+  color-scheme: light dark;
 
   /* Toolbars are denser under a mouse than under a thumb. */
   @media (pointer: fine) and (width > 720px) {

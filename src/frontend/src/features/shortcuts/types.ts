@@ -4,5 +4,6 @@ export interface Command {
   /** Key combinations in the syntax of tinykeys. The user is shown the first. */
   keys: string[]
   isDisabled?: boolean
+  worksWhileTyping?: boolean
   run: () => void
 }

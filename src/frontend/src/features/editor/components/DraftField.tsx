@@ -1,5 +1,7 @@
-import { useState, type KeyboardEvent } from 'react'
+import { useEditor } from '@scorelark/client-core/score'
+import { useEffect, useState, type KeyboardEvent } from 'react'
 import { TextField, type TextFieldProps } from '@/components/TextField'
+import { runDraftCommit, useHasDraft } from '../utils/draftCommit'
 
 interface DraftFieldProps extends TextFieldProps {
   value: string
@@ -11,33 +13,38 @@ interface DraftFieldProps extends TextFieldProps {
 
 /** A field that applies its text on Enter or when it loses focus, as one undo step. */
 export function DraftField({ value, onCommit, onAdvance, ...props }: DraftFieldProps) {
+  const { isBusy } = useEditor()
   const [draft, setDraft] = useState<{ text: string; error?: string } | null>(null)
+
+  const hasDraft = draft !== null
+  useEffect(() => {
+    useHasDraft.setState(hasDraft)
+    return () => useHasDraft.setState(false)
+  }, [hasDraft])
 
   async function commitDraft() {
     if (!draft) return true
     const error = await onCommit(draft.text)
-    setDraft((current) => {
-      if (current !== draft) return current
-      return error ? { text: draft.text, error } : null
-    })
+    setDraft(error ? { text: draft.text, error } : null)
     return !error
   }
 
   async function handleKeyDown({ key, nativeEvent }: KeyboardEvent) {
     if (nativeEvent.isComposing) return
     if (key === 'Escape') setDraft(null)
-    if (key === 'Enter' && (await commitDraft())) onAdvance?.()
+    if (key === 'Enter' && (await runDraftCommit(commitDraft))) onAdvance?.()
   }
 
   return (
     <TextField
       {...props}
       autoComplete="off"
+      isReadOnly={isBusy}
       value={draft?.text ?? value}
       error={draft?.error}
       onChange={(text) => setDraft({ text })}
       onKeyDown={handleKeyDown}
-      onBlur={commitDraft}
+      onBlur={() => runDraftCommit(commitDraft)}
     />
   )
 }

@@ -9,10 +9,12 @@ import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { CommandButton } from '@/features/shortcuts/components/CommandButton'
 import { useEditorCommands } from '../hooks/useEditorCommands'
 import { useLeaveGuard } from '../hooks/useLeaveGuard'
+import { useSave } from '../hooks/useSave'
 
 export function EditorActions() {
   const { t } = useTranslation(['score', 'shared'])
-  const { isDirty, isBusy, discardEdits } = useEditor()
+  const { isDirty, discardEdits } = useEditor()
+  const { isSaving } = useSave()
   const { undo, redo, save } = useEditorCommands()
   const [pendingExit, setPendingExit] = useState<{ url?: string } | null>(null)
   useLeaveGuard(isDirty, (url) => setPendingExit({ url }))
@@ -40,7 +42,7 @@ export function EditorActions() {
         className="button--collapsible"
         icon={Check}
         isCompact
-        isPending={isBusy}
+        isPending={isSaving}
         isDisabled={save.isDisabled}
         onPress={save.run}
       >

@@ -1,8 +1,9 @@
 import { useIsOnline } from '@scorelark/client-core'
 import { useEditor, useNoteActions, useSelection } from '@scorelark/client-core/score'
 import { useTranslation } from 'react-i18next'
-import { showToast } from '@/components/Toaster'
 import type { Command } from '@/features/shortcuts/types'
+import { useHasDraft } from '../utils/draftCommit'
+import { useSave } from './useSave'
 
 type EditorCommandName =
   'previousNote' | 'nextNote' | 'nextUncertainNote' | 'addNote' | 'undo' | 'redo' | 'save'
@@ -10,14 +11,11 @@ type EditorCommandName =
 export function useEditorCommands(): Record<EditorCommandName, Command> {
   const { t } = useTranslation(['score', 'shared'])
   const isOnline = useIsOnline()
-  const { undo, redo, save, canUndo, canRedo, isDirty } = useEditor()
+  const { undo, redo, canUndo, canRedo, isDirty } = useEditor()
   const { selectPrevious, selectNext, selectNextUncertain, uncertainCount } = useSelection()
   const { addNote } = useNoteActions()
-
-  async function saveEdits() {
-    const number = await save()
-    if (number !== null) showToast(t('editor.saved', { number }))
-  }
+  const { save } = useSave()
+  const hasChanges = useHasDraft() || isDirty
 
   return {
     previousNote: { keys: ['ArrowLeft'], label: t('selection.previous'), run: selectPrevious },
@@ -39,8 +37,9 @@ export function useEditorCommands(): Record<EditorCommandName, Command> {
     save: {
       keys: ['$mod+S'],
       label: t('shared:actions.save'),
-      run: saveEdits,
-      isDisabled: !isDirty || !isOnline,
+      run: save,
+      worksWhileTyping: true,
+      isDisabled: !hasChanges || !isOnline,
     },
   }
 }

@@ -24,6 +24,10 @@
   padding: var(--space-lg) var(--space-lg) var(--space-xs);
   border-radius: var(--radius-control);
   background: var(--color-hover);
+
+  @media (width <= 720px) {
+    height: 480px;
+  }
 }
 
 .export-preview__page {

@@ -7,10 +7,13 @@ import { ProOffer } from '@/features/account/components/ProOffer'
 import { useRerun } from '@/features/transcriptions/hooks/useRerun'
 import type { TranscriptionDialogProps } from '@/features/transcriptions/types'
 
+const PLAN_POLL_INTERVAL_MS = 3000
+
 /** Leads to a score that can be exported: first the Pro plan, then a full re-run of the demo. */
 export function FullVersionDialog({ transcription, onClose }: TranscriptionDialogProps) {
   const { t } = useTranslation(['shared', 'browser'])
-  const { data: account } = useAccount()
+  // The purchase happens on the phone while this dialog stays open.
+  const { data: account } = useAccount({ refetchInterval: PLAN_POLL_INTERVAL_MS })
   const rerun = useRerun(transcription.id)
 
   if (account?.plan !== 'pro') {

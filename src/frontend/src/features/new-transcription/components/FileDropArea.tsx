@@ -1,7 +1,5 @@
-import { useIsOnline } from '@scorelark/client-core'
 import { Upload } from 'lucide-react'
-import type { ReactNode } from 'react'
-import { useDropzone } from 'react-dropzone'
+import { useState, type DragEvent, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StateView } from '@/components/StateView'
 import './FileDropArea.css'
@@ -14,23 +12,30 @@ interface FileDropAreaProps {
 /** Accepts a file dropped anywhere on `children`. */
 export function FileDropArea({ onDrop, children }: FileDropAreaProps) {
   const { t } = useTranslation(['browser', 'shared'])
-  const { getRootProps, isDragActive } = useDropzone({
-    disabled: !useIsOnline(),
-    noClick: true,
-    noKeyboard: true,
-    onDropAccepted: ([file]) => onDrop(file),
-  })
-  const { onDragEnter, onDragOver, onDragLeave, onDrop: handleDrop } = getRootProps()
+  const [isDragging, setIsDragging] = useState(false)
+
+  function handleDragOver(event: DragEvent) {
+    if (!event.dataTransfer.types.includes('Files')) return
+    event.preventDefault()
+    setIsDragging(true)
+  }
+
+  function handleDragLeave({ currentTarget, relatedTarget }: DragEvent) {
+    if (!currentTarget.contains(relatedTarget as Node | null)) setIsDragging(false)
+  }
+
+  function handleDrop(event: DragEvent) {
+    setIsDragging(false)
+    const file = event.dataTransfer.files.item(0)
+    if (!file) return
+    event.preventDefault()
+    onDrop(file)
+  }
 
   return (
-    <div
-      onDragEnter={onDragEnter}
-      onDragOver={onDragOver}
-      onDragLeave={onDragLeave}
-      onDrop={handleDrop}
-    >
+    <div onDragOver={handleDragOver} onDragLeave={handleDragLeave} onDrop={handleDrop}>
       {children}
-      {isDragActive && (
+      {isDragging && (
         <div className="file-drop-overlay">
           <StateView
             icon={Upload}

@@ -12,7 +12,6 @@ const CONTROL_KEY_PATTERN = /^( |Home|Arrow\w+)$/
  * so that Space still plays after a click on Solo.
  */
 function isKeyReserved({ target, key }: KeyboardEvent, isTabbing: boolean) {
-  if (document.querySelector(OVERLAY_SELECTOR)) return true
   if (!(target instanceof Element)) return false
   const operatesControl = target.matches(CONTROL_SELECTOR) && CONTROL_KEY_PATTERN.test(key)
   return target.matches(TEXT_INPUT_SELECTOR) || (isTabbing && operatesControl)
@@ -24,9 +23,9 @@ function matchesCommand(event: KeyboardEvent, { keys }: Command) {
 
 /** Runs `commands` by their keys. Of two commands with the same keys, the later one wins. */
 export function useShortcuts(commands: Command[]): void {
-  const runMatchingCommand = useEffectEvent((event: KeyboardEvent) => {
+  const runMatchingCommand = useEffectEvent((event: KeyboardEvent, isTabbing: boolean) => {
     const command = commands.findLast((candidate) => matchesCommand(event, candidate))
-    if (!command) return
+    if (!command || (isKeyReserved(event, isTabbing) && !command.worksWhileTyping)) return
     event.preventDefault()
     event.stopPropagation()
     if (!command.isDisabled) command.run()
@@ -37,7 +36,7 @@ export function useShortcuts(commands: Command[]): void {
 
     function handleKeyDown(event: KeyboardEvent) {
       if (event.key === 'Tab') isTabbing = true
-      if (!isKeyReserved(event, isTabbing)) runMatchingCommand(event)
+      if (!document.querySelector(OVERLAY_SELECTOR)) runMatchingCommand(event, isTabbing)
     }
 
     const subscription = new AbortController()

@@ -44,6 +44,7 @@
   color: inherit;
   font-weight: 600;
   text-decoration: none;
+  overflow-wrap: anywhere;
 
   /* Makes the whole row the link's target. */
   &::after {

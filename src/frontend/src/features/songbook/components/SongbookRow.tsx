@@ -43,14 +43,14 @@ export function SongbookRow({ entry }: { entry: SongbookEntry }) {
         />
       </span>
       <span className="songbook-row__title row">
-        <Link to={buildPath(entry.id)} className="songbook-row__link truncated">
+        <Link to={buildPath(entry.id)} className="songbook-row__link">
           {entry.title}
         </Link>
         {entry.isDemo && <Badge tone="neutral">{t('songbook.demo')}</Badge>}
       </span>
-      <span className="songbook-row__details muted tabular">
+      <span className="songbook-row__details muted">
         <span className="truncated">{t(`modes.${entry.mode}.name`)}</span>
-        <span>{entry.durationSec ? formatClock(entry.durationSec) : null}</span>
+        <span className="tabular">{entry.durationSec ? formatClock(entry.durationSec) : null}</span>
         <span>{formatDate(entry.createdAt)}</span>
       </span>
       <span className="songbook-row__status row">

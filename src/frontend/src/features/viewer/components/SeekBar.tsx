@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { Slider } from '@/components/Slider'
 
 const SEEK_STEP_SEC = 0.25
+const SPOKEN_FORMAT = { style: 'unit', unit: 'second', unitDisplay: 'long' } as const
 
 export function SeekBar() {
   const { t } = useTranslation('score')
@@ -28,6 +29,7 @@ export function SeekBar() {
         label={t('transport.position')}
         maxValue={durationSec}
         step={SEEK_STEP_SEC}
+        formatOptions={SPOKEN_FORMAT}
         value={shownSec}
         onChange={setDraggedSec}
         onChangeEnd={finishDrag}

@@ -107,7 +107,14 @@
       gap: 0;
     }
 
-    .button--outline {
+    .button {
+      border: 4px solid transparent;
+      border-radius: var(--radius-card);
+      background-clip: padding-box;
+    }
+
+    .logo {
+      padding-right: var(--space-xs);
       border: none;
     }
   }
