@@ -92,6 +92,12 @@ def test_a_singer_reads_the_treble_clef_of_their_octave(line, expected):
     assert list_clefs({"vocals": line}) == expected
 
 
+def test_an_octave_line_stops_at_a_long_rest():
+    root = export_music_xml(build_exact_revision({"piano": "C7:2 E7 r:4 C7:2 E7"}))
+
+    assert root.xpath(".//octave-shift/@type") == ["down", "stop", "down", "stop"]
+
+
 def test_an_octave_line_covers_only_the_high_passage():
     root = export_music_xml(build_exact_revision({"piano": "C5:1 C7 E7 C5"}))
 

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from itertools import groupby
 
 from scorelark.domain.instruments import Instrument
+from scorelark.domain.meter import TICKS_PER_QUARTER
 from scorelark.domain.revision import Note
 from scorelark.exporters.layout.clefs import FOURTH_LEDGER_LINE_STEPS, tabulate_staff_positions
 
@@ -13,6 +14,7 @@ FIRST_LEDGER_LINE_STEPS = 6
 MIN_INNER_NOTE_STEPS = 0
 """A chord with a note further inwards would need ledger lines on the other side of the staff."""
 MIN_SINGLE_CHORD_STEPS = 14
+MAX_SPANNED_REST_TICKS = 4 * TICKS_PER_QUARTER
 
 
 @dataclass(frozen=True, slots=True)
@@ -41,10 +43,11 @@ def find_octave_lines(instrument: Instrument, staff_index: int, notes: Sequence[
         return max(steps) >= FIRST_LEDGER_LINE_STEPS and min(steps) >= MIN_INNER_NOTE_STEPS
 
     lines = []
-    for is_outside, clusters in groupby(group_overlapping_notes(notes), is_outside_staff):
-        passage = [note for cluster in clusters for note in cluster]
-        if is_outside and needs_octave_line(passage, positions):
-            lines.append(OctaveLine(passage[0].start_tick, max(note.end_tick for note in passage), octave_shift))
+    for phrase in split_at_gaps(notes, MAX_SPANNED_REST_TICKS):
+        for is_outside, clusters in groupby(split_at_gaps(phrase, 0), is_outside_staff):
+            passage = [note for cluster in clusters for note in cluster]
+            if is_outside and needs_octave_line(passage, positions):
+                lines.append(OctaveLine(passage[0].start_tick, max(note.end_tick for note in passage), octave_shift))
     return lines
 
 
@@ -54,13 +57,13 @@ def needs_octave_line(passage: Sequence[Note], positions: Sequence[int]) -> bool
     return len(far_ticks) > 1 or any(positions[note.pitch_midi] >= MIN_SINGLE_CHORD_STEPS for note in passage)
 
 
-def group_overlapping_notes(notes: Sequence[Note]) -> list[list[Note]]:
-    """Group `notes` so that a line that starts or ends between two groups cuts through no note."""
-    clusters: list[list[Note]] = []
-    sounding_until_tick = 0
+def split_at_gaps(notes: Sequence[Note], min_gap_ticks: int) -> list[list[Note]]:
+    """Split `notes` wherever none sounds for `min_gap_ticks`. With 0, each group is a run of overlapping notes."""
+    groups: list[list[Note]] = []
+    sounding_until_tick = -min_gap_ticks
     for note in notes:
-        if note.start_tick >= sounding_until_tick:
-            clusters.append([])
-        clusters[-1].append(note)
+        if note.start_tick - sounding_until_tick >= min_gap_ticks:
+            groups.append([])
+        groups[-1].append(note)
         sounding_until_tick = max(sounding_until_tick, note.end_tick)
-    return clusters
+    return groups

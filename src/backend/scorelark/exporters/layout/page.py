@@ -10,11 +10,11 @@ PAGE_MARGIN_MM = 14
 TITLE_HEIGHT_MM = 30
 PART_STAFF_HEIGHT_MM = 7.0
 MAX_SCORE_STAFF_HEIGHT_MM = 6.4
-MIN_SCORE_STAFF_HEIGHT_MM = 4.6
+MIN_SCORE_STAFF_HEIGHT_MM = 4.0
 """A score gets smaller staves only if a single system would not fit on the page."""
 STAFF_PITCH = 2.8
 """Typical distance from the top of a staff to the top of the next, in staff heights."""
-TAB_GAP = 1.3
+TAB_GAP = 0.6
 TAB_LINE_PITCH = 0.44
 
 

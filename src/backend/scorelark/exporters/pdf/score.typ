@@ -50,7 +50,8 @@
       place(dx: width + 1.2mm, dy: 0.5mm, text(size: 7pt)[#(diagram.first_fret)fr])
     }
   })
-  box(width: 16.5mm, inset: (top: 3mm), stack(spacing: 3.4mm, text(size: 10pt, diagram.symbol), fretboard))
+  let label = text(size: if diagram.symbol.clusters().len() > 7 { 7.5pt } else { 10pt }, diagram.symbol)
+  box(width: 16.5mm, inset: (top: 3mm), stack(spacing: 3.4mm, label, fretboard))
 }
 
 #let draw-diagrams() = pad-sides(align(center, score.diagrams.map(draw-diagram).join()))
