@@ -15,7 +15,7 @@
 }
 
 .banner--full-width {
-  padding-inline: var(--space-lg);
+  padding-inline: var(--page-inset, var(--space-lg));
   border-bottom: var(--border);
   border-radius: 0;
 }

@@ -16,11 +16,11 @@
   transition: background 0.12s;
 
   &[data-hovered] {
-    background-color: color-mix(in srgb, var(--color-text) 7%, var(--button-background));
+    background-color: color-mix(in srgb, currentColor 7%, var(--button-background));
   }
 
   &[data-pressed] {
-    background-color: color-mix(in srgb, var(--color-text) 14%, var(--button-background));
+    background-color: color-mix(in srgb, currentColor 14%, var(--button-background));
   }
 
   &[data-disabled] {
@@ -71,9 +71,9 @@
 }
 
 /* On a narrow screen only the icon shows, and the label remains for screen readers. */
-@media (width <= 720px) {
+@media (width <= 1040px) {
   .button--collapsible {
-    width: var(--size-control);
+    width: var(--size-compact-control);
     padding: 0;
 
     .button__label {

@@ -24,6 +24,10 @@
   white-space: nowrap;
   cursor: pointer;
 
+  @media (width <= 720px) {
+    padding: 0 var(--space-xs);
+  }
+
   &[data-hovered] {
     color: var(--color-text);
   }

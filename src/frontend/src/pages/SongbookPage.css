@@ -1,3 +1,7 @@
+.songbook-heading {
+  justify-content: space-between;
+}
+
 .songbook-filters {
   display: grid;
   grid-template-columns: minmax(0, 24rem) auto;

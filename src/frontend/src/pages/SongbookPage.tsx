@@ -52,8 +52,8 @@ export function SongbookPage() {
   return (
     <FileDropArea onDrop={(file) => navigate(routes.newTranscription, { state: file })}>
       <AppLayout title={t('songbook.title')}>
-        <div className="row">
-          <h1 className="grow">{t('songbook.title')}</h1>
+        <div className="songbook-heading row row--wrapping">
+          <h1>{t('songbook.title')}</h1>
           <NewTranscriptionButton />
         </div>
         <div className="songbook-filters">

@@ -45,6 +45,7 @@ h1,
 h2,
 p {
   overflow-wrap: anywhere;
+  text-wrap-style: pretty;
 }
 
 a {

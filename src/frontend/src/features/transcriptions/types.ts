@@ -4,3 +4,8 @@ export interface TranscriptionDialogProps {
   transcription: Transcription
   onClose: () => void
 }
+
+export interface EntryDialogProps {
+  entry: { id: string; title: string; isUpload?: boolean }
+  onClose: () => void
+}

@@ -40,6 +40,7 @@
 }
 
 .songbook-row__link {
+  padding-right: var(--space-lg);
   outline: none;
   color: inherit;
   font-weight: 600;
@@ -70,8 +71,8 @@
 
 @media (width <= 900px) {
   .songbook-row {
-    grid-template-columns: 40px minmax(0, 1fr) auto 32px;
-    padding: var(--space-md) 0 var(--space-md) var(--space-md);
+    grid-template-columns: 40px minmax(0, 1fr) auto;
+    padding: var(--space-md) var(--space-xs) var(--space-md) var(--space-md);
   }
 
   .songbook-row--headings {
@@ -79,24 +80,27 @@
   }
 
   .songbook-row--entry {
-    grid-template-areas: 'icon title status menu' 'icon details details menu';
+    grid-template-areas: 'icon title menu' 'icon details menu' 'icon status menu';
+    align-items: start;
   }
 
   .songbook-row__icon {
     grid-area: icon;
   }
 
-  .songbook-row__title {
+  .songbook-row__link {
     grid-area: title;
+    padding-right: 0;
   }
 
   .songbook-row__status {
     grid-area: status;
+    margin-top: var(--space-sm);
   }
 
   .songbook-row__menu {
     grid-area: menu;
-    justify-self: end;
+    margin-left: calc(-1 * var(--space-sm));
   }
 
   .songbook-row .songbook-row__details {

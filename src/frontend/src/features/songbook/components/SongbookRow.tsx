@@ -42,12 +42,10 @@ export function SongbookRow({ entry }: { entry: SongbookEntry }) {
           tone={entry.status === 'failed' ? 'danger' : 'primary'}
         />
       </span>
-      <span className="songbook-row__title row">
-        <Link to={buildPath(entry.id)} className="songbook-row__link">
-          {entry.title}
-        </Link>
-        {entry.isDemo && <Badge tone="neutral">{t('songbook.demo')}</Badge>}
-      </span>
+
+      <Link to={buildPath(entry.id)} className="songbook-row__link">
+        {entry.title}
+      </Link>
       <span className="songbook-row__details muted">
         <span className="truncated">{t(`modes.${entry.mode}.name`)}</span>
         <span className="tabular">{entry.durationSec ? formatClock(entry.durationSec) : null}</span>
@@ -55,6 +53,9 @@ export function SongbookRow({ entry }: { entry: SongbookEntry }) {
       </span>
       <span className="songbook-row__status row">
         <StatusBadge status={entry.status} progress={entry.progress} />
+        {entry.isDemo && entry.status === 'ready' && (
+          <Badge tone="neutral">{t('songbook.demo')}</Badge>
+        )}
       </span>
       <ActionMenu actions={actions}>
         <IconButton

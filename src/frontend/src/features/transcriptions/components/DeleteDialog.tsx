@@ -5,9 +5,9 @@ import { useLocation } from 'wouter'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { showToast } from '@/components/Toaster'
 import { routes } from '@/routes'
-import type { EntryDialogProps } from '../hooks/useEntryActions'
+import type { EntryDialogProps } from '../types'
 
-export default function DeleteDialog({ entry, onClose }: EntryDialogProps) {
+export function DeleteDialog({ entry, onClose }: EntryDialogProps) {
   const { t } = useTranslation()
   const [, navigate] = useLocation()
   const deletion = useDeleteEntry()

@@ -4,7 +4,7 @@ import { Dialog } from '@/components/Dialog'
 import { FormActions } from '@/components/FormActions'
 import { FormField } from '@/components/FormField'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
-import type { EntryDialogProps } from '../hooks/useEntryActions'
+import type { EntryDialogProps } from '../types'
 
 export default function RenameDialog({ entry, onClose }: EntryDialogProps) {
   const { t } = useTranslation()

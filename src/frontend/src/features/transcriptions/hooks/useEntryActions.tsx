@@ -3,14 +3,11 @@ import { TextCursorInput, Trash2 } from 'lucide-react'
 import { lazy, Suspense, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { MenuAction } from '@/components/ActionMenu'
+import { DeleteDialog } from '../components/DeleteDialog'
+import type { EntryDialogProps } from '../types'
 
-const DeleteDialog = lazy(() => import('../components/DeleteDialog'))
+// Keeps the form libraries out of the songbook's bundle.
 const RenameDialog = lazy(() => import('../components/RenameDialog'))
-
-export interface EntryDialogProps {
-  entry: { id: string; title: string; isUpload?: boolean }
-  onClose: () => void
-}
 
 /** The menu actions of a songbook entry. Render `dialog` beside the menu. */
 export function useEntryActions(entry: EntryDialogProps['entry']) {
