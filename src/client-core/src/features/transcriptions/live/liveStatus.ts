@@ -4,7 +4,7 @@ import { queryKeys } from '../../../api/queryKeys'
 import type { Transcription } from '../../../api/types'
 import type { ResultCache } from '../../../cache/resultCache'
 import type { Authorizer } from '../../../session/authorizer'
-import { cacheTranscription, evictTranscription } from '../utils/transcriptionCache'
+import { cacheTranscription, evictTranscription, refetchLists } from '../utils/transcriptionCache'
 import type { StatusChannel } from './StatusChannel'
 
 interface LiveStatusDependencies {
@@ -32,7 +32,7 @@ export function createLiveStatus(dependencies: LiveStatusDependencies): LiveStat
     store.setState({ isConnected })
     if (!isConnected) return
     // The server does not replay the changes that it made before the connection.
-    void queryClient.invalidateQueries({ queryKey: queryKeys.songbooks })
+    refetchLists(queryClient)
     void queryClient.invalidateQueries({ queryKey: queryKeys.transcriptions })
   }
 

@@ -1,5 +1,5 @@
-import { QueryClient } from '@tanstack/react-query'
-import { expect, test } from 'vitest'
+import { noop, QueryClient, QueryObserver } from '@tanstack/react-query'
+import { expect, test, vi } from 'vitest'
 import { buildTranscription } from '../../../../dev/testing/apiFactories'
 import { queryKeys } from '../../../api/queryKeys'
 import { cacheTranscription, flattenPages } from './transcriptionCache'
@@ -57,4 +57,17 @@ test('a transcription of a page that is not loaded stays out of the list', () =>
   cacheTranscription(queryClient, buildTranscription({ id: 'job0', createdAt: EARLIER }))
 
   expect(listItems()).toEqual([JOB])
+})
+
+test('a job that is created while the list first loads is not missed', async () => {
+  const queryClient = new QueryClient()
+  const queryFn = vi
+    .fn()
+    .mockResolvedValueOnce({ pages: [{ items: [] }] })
+    .mockResolvedValue({ pages: [{ items: [JOB] }] })
+  new QueryObserver(queryClient, { queryKey: LIST_KEY, queryFn }).subscribe(noop)
+
+  cacheTranscription(queryClient, JOB)
+
+  await expect.poll(() => flattenPages(queryClient.getQueryData(LIST_KEY))).toEqual([JOB])
 })

@@ -30,6 +30,12 @@ export function selectNewest(queryClient: QueryClient, received: Transcription):
   return cached && Date.parse(cached.updatedAt) > Date.parse(received.updatedAt) ? cached : received
 }
 
+export function refetchLists(queryClient: QueryClient): void {
+  // An invalidation alone would accept the outdated response to a list's first request.
+  void queryClient.cancelQueries({ ...EVERY_LIST, predicate: ({ state }) => !state.data })
+  void queryClient.invalidateQueries(EVERY_LIST)
+}
+
 function updateLists(
   queryClient: QueryClient,
   update: (items: Transcription[]) => Transcription[]
@@ -64,7 +70,7 @@ export function cacheTranscription(queryClient: QueryClient, received: Transcrip
 
   // The status and the title decide which filtered lists contain it. The status affects the usage.
   if (previous?.status !== current.status || previous.title !== current.title) {
-    void queryClient.invalidateQueries(EVERY_LIST)
+    refetchLists(queryClient)
     void queryClient.invalidateQueries({ queryKey: queryKeys.account })
   }
 }
@@ -79,6 +85,6 @@ export function evictTranscription(
     (transcription) => transcription && { ...transcription, status: 'deleted' }
   )
   updateLists(queryClient, (items) => items.filter((item) => item.id !== id))
-  void queryClient.invalidateQueries(EVERY_LIST)
+  refetchLists(queryClient)
   resultCache.remove(id).catch(noop)
 }
