@@ -5,6 +5,15 @@ export function createDiv(className: string, parent?: Element): HTMLDivElement {
   return element
 }
 
+/** Creates a scrolling region that a keyboard and a screen reader can reach. */
+export function createScroller(className: string, parent: Element, label: string): HTMLDivElement {
+  return Object.assign(createDiv(className, parent), {
+    tabIndex: 0,
+    role: 'group',
+    ariaLabel: label,
+  })
+}
+
 export function setPixelStyle(element: HTMLElement, lengths: Record<string, number>): void {
   for (const [property, length] of Object.entries(lengths)) {
     element.style.setProperty(property, `${length}px`)

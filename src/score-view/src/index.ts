@@ -1,4 +1,8 @@
-import type { ScoreSession, ScoreViewConnection } from '@scorelark/client-core/score'
+import {
+  translateScoreText,
+  type ScoreSession,
+  type ScoreViewConnection,
+} from '@scorelark/client-core/score'
 import processorUrl from 'spessasynth_lib/dist/spessasynth_processor.min.js?url'
 import soundBankUrl from '../../backend/scorelark/audio/soundfont/instruments.sf3?url'
 import { PianoRoll } from './piano-roll/PianoRoll'
@@ -16,7 +20,12 @@ export function mountScoreView(
   container: HTMLElement,
   connection: ScoreViewConnection
 ): () => void {
-  return createScoreView(container, connection, loadSoundAssets)
+  return createScoreView(
+    container,
+    translateScoreText('views.sheetMusic'),
+    connection,
+    loadSoundAssets
+  )
 }
 
 /** Mounts the piano roll of a loaded `session`; returns the function that unmounts it. */

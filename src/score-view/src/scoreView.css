@@ -59,9 +59,15 @@
   overflow: visible;
 }
 
+.score-engraving .vf-tabnote text {
+  font-size: 15px;
+  font-weight: 600;
+  letter-spacing: -0.5px;
+}
+
 .score-part-label {
   font:
-    600 10px Inter,
+    600 10px 'Inter Variable',
     system-ui,
     sans-serif;
   fill: var(--score-label);
@@ -79,15 +85,15 @@
 .score-current-measure {
   border-radius: 4px;
   background: var(--score-primary);
-  opacity: 0.07;
+  opacity: 0.05;
 }
 
 .score-cursor {
-  left: -1.5px;
-  width: 3px;
-  border-radius: 2px;
-  background: var(--score-primary);
-  opacity: 0.6;
+  left: calc(-1 * var(--staff-space));
+  width: calc(2 * var(--staff-space));
+  border-radius: 4px;
+  background: var(--score-cursor);
+  opacity: 0.5;
   will-change: transform;
 }
 
@@ -153,7 +159,7 @@
   background: var(--score-loop) padding-box;
   color: var(--score-paper);
   font:
-    700 12px/20px Inter,
+    700 12px/20px 'Inter Variable',
     system-ui,
     sans-serif;
   text-align: center;

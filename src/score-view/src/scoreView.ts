@@ -17,6 +17,7 @@ const COLOR_PROPERTIES = {
   '--score-placeholder': colors.light.border,
   '--score-label': colors.light.textMuted,
   '--score-primary': colors.light.primary,
+  '--score-cursor': colors.dark.primary,
   '--score-loop': colors.light.info,
   '--score-uncertain': familyColors.guitar,
 }
@@ -55,6 +56,7 @@ function executeCommand(command: ScoreViewCommand, notation: NotationView, playe
 /** Puts the notation and the player into `container`, and returns the function that removes them. */
 export function createScoreView(
   container: HTMLElement,
+  label: string,
   connection: ScoreViewConnection,
   loadSoundAssets: () => Promise<SoundAssets>
 ): () => void {
@@ -72,7 +74,7 @@ export function createScoreView(
     }
     connection.receiveEvent(event)
   }
-  const notation = new NotationView(root, emit)
+  const notation = new NotationView(root, label, emit)
   const player = new Player(synthesizer, emit)
   const detach = connection.attach((command) => void executeCommand(command, notation, player))
   emit({ type: 'ready' })

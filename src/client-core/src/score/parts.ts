@@ -1,4 +1,5 @@
 import { familyColors } from '../theme/tokens'
+import { SEMITONES_PER_OCTAVE } from './pitches'
 import type { Patch } from './protocol'
 import type { Instrument, Part, Revision, Score } from './types'
 
@@ -16,6 +17,11 @@ export function getInstrument(score: Score, part: Part): Instrument {
 
 export function isDrumPart(score: Score, part: Part): boolean {
   return getInstrument(score, part).family === 'drums'
+}
+
+/** Whether the written notes have other names than the sounding ones, as for a B-flat trumpet. */
+export function isTransposingPart(score: Score, part: Part): boolean {
+  return getInstrument(score, part).transpositionSemitones % SEMITONES_PER_OCTAVE !== 0
 }
 
 export function getPartColor(score: Score, part: Part): string {

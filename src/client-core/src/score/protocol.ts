@@ -10,15 +10,18 @@ export const TAB_PART_SUFFIX = '_tab'
 export interface NotationLayout {
   /** The MusicXML parts to draw: a part's id for its staves, with `TAB_PART_SUFFIX` for its TAB. */
   xmlPartIds: string[]
+  /** The part whose chord symbols are drawn. */
+  chordPartId: string
   staffCount: number
   /** The natural width of each measure, in staff spaces. */
   measureWidths: number[]
   zoom: number
 }
 
-export interface NoteMarks {
+export interface ScoreMarks {
   selectedNoteIds: string[]
   uncertainNoteIds: string[]
+  showsCursor: boolean
 }
 
 export interface Patch {
@@ -67,7 +70,7 @@ export type ScoreViewCommand =
   /** A null `layout` suspends drawing while the piano roll covers the notation. */
   | { type: 'setLayout'; layout: NotationLayout | null }
   | { type: 'addChunks'; version: number; chunks: Chunk[] }
-  | { type: 'setMarks'; marks: NoteMarks }
+  | { type: 'setMarks'; marks: ScoreMarks }
   | { type: 'revealNote'; noteId: string; tick: number }
   | { type: 'setSequence'; channels: SequenceChannel[] }
   | { type: 'setPlayerSettings'; settings: PlayerSettings }

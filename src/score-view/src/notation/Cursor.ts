@@ -17,12 +17,16 @@ export class Cursor {
 
   constructor(private readonly list: SystemList) {
     this.tint = createDiv('score-current-measure')
-    list.page.prepend(this.tint)
-    this.line = createDiv('score-cursor', list.page)
+    this.line = createDiv('score-cursor')
+    list.page.prepend(this.tint, this.line)
     for (const type of ['wheel', 'touchmove']) {
       const recordUserScroll = () => (this.userScrollTimeMs = performance.now())
       list.scroller.addEventListener(type, recordUserScroll, { passive: true })
     }
+  }
+
+  setVisible(isVisible: boolean): void {
+    this.line.hidden = this.tint.hidden = !isVisible
   }
 
   /** Moves to `tick` and keeps it in view. `isContinuing` is false for a seek or a start. */

@@ -18,6 +18,14 @@ export interface Engraving {
 const OSMD_STAFF_SPACE_PX = 10
 const CACHE_SIZE = 48
 
+/** Measures that are wider than estimated are drawn tighter, and then smaller, to fit one line. */
+const FITTING_ATTEMPTS = [
+  { measurePadding: 4.5, scale: 1 },
+  { measurePadding: 1.5, scale: 1 },
+  { measurePadding: 1.5, scale: 0.9 },
+  { measurePadding: 1.5, scale: 0.8 },
+]
+
 /** Distances are in staff spaces. */
 const ENGRAVING_RULES: Partial<EngravingRules> = {
   PageTopMargin: 1,
@@ -26,9 +34,8 @@ const ENGRAVING_RULES: Partial<EngravingRules> = {
   StaffDistance: 5,
   BetweenStaffDistance: 5,
   MinSkyBottomDistBetweenStaves: 1,
-  // The measures of a system are already chosen, so these minimums only keep it from breaking again.
+  // The measures of a system are already chosen, so this minimum only keeps it from breaking again.
   VoiceSpacingMultiplierVexflow: 0.55,
-  VoiceSpacingAddendVexflow: 4.5,
   MeasureNumberLabelHeight: 1.6,
   ChordSymbolTextHeight: 2.2,
   InstrumentLabelTextHeight: 1.8,
@@ -80,13 +87,10 @@ export class Engraver {
     return engraving
   }
 
-  private async draw(xml: XMLDocument, measures: Measure[], format: PageFormat) {
+  private async draw(xml: XMLDocument, measures: Measure[], requestedFormat: PageFormat) {
     const tags = tagNotes(xml)
-    this.applyFormat(format)
     await this.osmd.load(xml)
-    this.osmd.Zoom = format.staffSpacePx / OSMD_STAFF_SPACE_PX
-    this.osmd.render()
-
+    const format = this.renderOnOneLine(requestedFormat)
     const boxes = readGeometry(this.osmd.GraphicSheet, measures, tags, format.staffSpacePx)
     const [drawing] = this.stage.getElementsByTagName('svg')
     const element = createDiv('score-engraving')
@@ -95,7 +99,21 @@ export class Engraver {
     return { element, heightPx: Math.ceil(Number(drawing.getAttribute('height'))), measures: boxes }
   }
 
+  /** Returns the format with which the loaded measures were drawn. */
+  private renderOnOneLine(requestedFormat: PageFormat): PageFormat {
+    let format = requestedFormat
+    for (const { measurePadding, scale } of FITTING_ATTEMPTS) {
+      format = { ...requestedFormat, staffSpacePx: scale * requestedFormat.staffSpacePx }
+      this.applyFormat(format)
+      this.osmd.EngravingRules.VoiceSpacingAddendVexflow = measurePadding
+      this.osmd.render()
+      if (this.osmd.GraphicSheet.MusicPages[0].MusicSystems.length === 1) break
+    }
+    return format
+  }
+
   private applyFormat(format: PageFormat) {
+    this.osmd.Zoom = format.staffSpacePx / OSMD_STAFF_SPACE_PX
     const rules = this.osmd.EngravingRules
     const margins = getMargins(format)
     rules.PageLeftMargin = margins.left

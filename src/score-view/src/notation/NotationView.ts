@@ -7,7 +7,7 @@ import {
   type Chunk,
   type MeasureRange,
   type NotationLayout,
-  type NoteMarks,
+  type ScoreMarks,
   type PlayerStatus,
   type ScoreViewEvent,
   type Timeline,
@@ -37,8 +37,8 @@ export class NotationView {
   private unrevealedNoteId: string | null = null
   private animationFrame = 0
 
-  constructor(container: HTMLElement, emit: (event: ScoreViewEvent) => void) {
-    this.list = new SystemList(container)
+  constructor(container: HTMLElement, label: string, emit: (event: ScoreViewEvent) => void) {
+    this.list = new SystemList(container, label)
     this.renderer = new Renderer(container, this.list, emit, (system) => this.decorate(system))
     this.cursor = new Cursor(this.list)
     this.resizeObserver.observe(this.list.scroller)
@@ -72,7 +72,8 @@ export class NotationView {
     this.renderer.scheduleUpdate()
   }
 
-  setMarks({ selectedNoteIds, uncertainNoteIds }: NoteMarks): void {
+  setMarks({ selectedNoteIds, uncertainNoteIds, showsCursor }: ScoreMarks): void {
+    this.cursor.setVisible(showsCursor)
     this.setOverlays({
       selectedNoteIds: new Set(selectedNoteIds),
       uncertainNoteIds: new Set(uncertainNoteIds),

@@ -7,8 +7,8 @@ import type {
 import { setPixelStyle } from '../dom'
 import { ChunkStore } from './ChunkStore'
 import { Engraver } from './Engraver'
-import { choosePageFormat, getSystemWidth, type PageFormat } from './pageFormat'
-import { breakIntoSystems, canKeepSystems } from './systemBreaks'
+import { choosePageFormat, fitPageFormat, getSystemWidth, type PageFormat } from './pageFormat'
+import { breakIntoSystems, canKeepSystems, getMinimumWidth } from './systemBreaks'
 import type { System, SystemList } from './SystemList'
 import { buildSystemXml } from './systemXml'
 
@@ -28,7 +28,7 @@ function joinRanges(systems: System[]): MeasureRange {
 export class Renderer {
   readonly chunks: ChunkStore
   private readonly engraver: Engraver
-  private score: { timeline: Timeline; format: PageFormat } | null = null
+  private score: { timeline: Timeline; layout: NotationLayout; format: PageFormat } | null = null
   private formatKey = ''
   private isBusy = true
   private isViewportRendered = false
@@ -62,7 +62,7 @@ export class Renderer {
       setPixelStyle(this.list.page, { '--staff-space': format.staffSpacePx })
       this.list.reset(breakIntoSystems(layout.measureWidths, systemWidth), format.widthPx, heightPx)
     }
-    this.score = { timeline, format }
+    this.score = { timeline, layout, format }
     this.formatKey = formatKey
     this.setViewportRendered(false)
     this.scheduleUpdate()
@@ -102,10 +102,15 @@ export class Renderer {
   private async renderSystem(system: System) {
     const { score } = this
     if (!score) return
-    const { timeline, format } = score
-    const xml = buildSystemXml(this.chunks, timeline, format.xmlPartIds, system)
+    const { timeline, layout, format } = score
+    const xml = buildSystemXml(this.chunks, timeline, layout, system)
     const measures = timeline.measures.slice(system.firstMeasureIndex, system.lastMeasureIndex + 1)
-    const engraving = await this.engraver.engrave(xml, measures, format)
+    const systemFormat = fitPageFormat(
+      format,
+      timeline,
+      getMinimumWidth(layout.measureWidths, system)
+    )
+    const engraving = await this.engraver.engrave(xml, measures, systemFormat)
     if (score !== this.score) return
     this.list.show(system, engraving)
     this.onSystemShown(system)

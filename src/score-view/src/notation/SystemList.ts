@@ -1,5 +1,5 @@
 import { findFloorIndex, type MeasureRange } from '@scorelark/client-core/score'
-import { createDiv, setPixelStyle } from '../dom'
+import { createDiv, createScroller, setPixelStyle } from '../dom'
 import type { Engraving } from './Engraver'
 import { findHit, type Hit, type Point } from './geometry'
 
@@ -19,9 +19,8 @@ export class SystemList {
   systems: System[] = []
   private readonly column: HTMLElement
 
-  constructor(container: HTMLElement) {
-    this.scroller = createDiv('score-scroller', container)
-    this.scroller.tabIndex = 0
+  constructor(container: HTMLElement, label: string) {
+    this.scroller = createScroller('score-scroller', container, label)
     this.page = createDiv('score-page', this.scroller)
     this.column = createDiv('score-systems', this.page)
   }

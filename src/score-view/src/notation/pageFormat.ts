@@ -12,6 +12,9 @@ export interface PageFormat {
 
 const MAX_PAGE_WIDTH_PX = 1200
 const WIDE_PAGE_PX = 900
+/** Fret numbers need a larger staff than noteheads do. */
+const STAFF_SPACE_PX = { dense: 6, normal: 7, tab: 7.5 }
+const WIDE_PAGE_BONUS_PX = 1.5
 const DENSE_STAFF_COUNT = 4
 const MARGIN_PX = 12
 const LABEL_MARGIN_PX = 26
@@ -24,14 +27,18 @@ export function getPartId(xmlPartId: string): string {
   return xmlPartId.replace(TAB_PART_SUFFIX, '')
 }
 
+function chooseStaffSpacePx({ xmlPartIds, staffCount }: NotationLayout): number {
+  if (xmlPartIds.some((id) => id.endsWith(TAB_PART_SUFFIX))) return STAFF_SPACE_PX.tab
+  return staffCount >= DENSE_STAFF_COUNT ? STAFF_SPACE_PX.dense : STAFF_SPACE_PX.normal
+}
+
 export function choosePageFormat(layout: NotationLayout, viewportWidthPx: number): PageFormat {
   const isWide = viewportWidthPx >= WIDE_PAGE_PX
-  const isDense = layout.staffCount >= DENSE_STAFF_COUNT
   const hasLabels = new Set(layout.xmlPartIds.map(getPartId)).size > 1
   const labelStyle = isWide ? 'horizontal' : 'rotated'
   return {
     widthPx: Math.min(viewportWidthPx, MAX_PAGE_WIDTH_PX),
-    staffSpacePx: layout.zoom * ((isWide ? 8.5 : 7) - (isDense ? 1 : 0)),
+    staffSpacePx: layout.zoom * (chooseStaffSpacePx(layout) + (isWide ? WIDE_PAGE_BONUS_PX : 0)),
     xmlPartIds: layout.xmlPartIds,
     staffCount: layout.staffCount,
     partLabels: hasLabels ? labelStyle : 'none',
@@ -55,4 +62,16 @@ export function getSystemWidth(format: PageFormat, timeline: Timeline): number {
   const keyWidth = Math.abs(timeline.measures[0].key.fifths)
   const labelWidth = format.partLabels === 'horizontal' ? HORIZONTAL_LABEL_WIDTH : 0
   return format.widthPx / format.staffSpacePx - left - right - labelWidth - CLEF_WIDTH - keyWidth
+}
+
+/** Returns `format`, with a smaller staff if a system of `minimumWidth` staff spaces needs that. */
+export function fitPageFormat(
+  format: PageFormat,
+  timeline: Timeline,
+  minimumWidth: number
+): PageFormat {
+  const excessWidth = minimumWidth - getSystemWidth(format, timeline)
+  if (excessWidth <= 0) return format
+  const pageWidth = format.widthPx / format.staffSpacePx
+  return { ...format, staffSpacePx: format.widthPx / (pageWidth + excessWidth) }
 }

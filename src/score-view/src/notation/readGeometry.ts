@@ -65,6 +65,7 @@ function readMeasure(staffMeasures: GraphicalMeasure[], context: Context): Measu
   const entries = staffMeasures
     .filter((staffMeasure) => !staffMeasure.hasOnlyRests)
     .flatMap((staffMeasure) => staffMeasure.staffEntries)
+    .filter((entry) => entry.graphicalVoiceEntries.length > 0)
 
   const xByTick = new Map([
     [measure.startTick, notesLeft + staffSpacePx],
@@ -101,8 +102,10 @@ export function readGeometry(
   )
   // The cursor crosses a barline at an even pace, towards the next measure's first note.
   boxes.slice(1).forEach((nextBox, offset) => {
-    const { columns, top } = boxes[offset]
-    if (nextBox.top === top) columns[columns.length - 1].x = nextBox.columns[0].x
+    const { columns, top, right } = boxes[offset]
+    if (nextBox.top !== top) return
+    nextBox.left = right
+    columns[columns.length - 1].x = nextBox.columns[0].x
   })
   return boxes
 }

@@ -3,13 +3,13 @@ import type { MeasureRange } from '@scorelark/client-core/score'
 /** The ratio of natural to available width up to which measures are compressed onto one system. */
 const MAX_FILL = 1.1
 /** The same ratio for systems that are already on screen, so that an edit rarely moves a break. */
-const MAX_EDITED_FILL = 1.25
+const MAX_EDITED_FILL = 1.2
 const MAX_MEASURES_PER_SYSTEM = 8
 
-function sumWidths(measureWidths: number[], system: MeasureRange): number {
-  return measureWidths
-    .slice(system.firstMeasureIndex, system.lastMeasureIndex + 1)
-    .reduce((total, width) => total + width, 0)
+/** Returns the width below which the notes of `system` would collide. */
+export function getMinimumWidth(measureWidths: number[], system: MeasureRange): number {
+  const widths = measureWidths.slice(system.firstMeasureIndex, system.lastMeasureIndex + 1)
+  return widths.reduce((total, width) => total + width, 0) / MAX_EDITED_FILL
 }
 
 /** Splits measures into systems that are as evenly filled as possible, the last one included. */
@@ -40,6 +40,6 @@ export function canKeepSystems(
 ): boolean {
   const isFitting = (system: MeasureRange) =>
     system.firstMeasureIndex === system.lastMeasureIndex ||
-    sumWidths(measureWidths, system) <= MAX_EDITED_FILL * systemWidth
+    getMinimumWidth(measureWidths, system) <= systemWidth
   return systems.at(-1)?.lastMeasureIndex === measureWidths.length - 1 && systems.every(isFitting)
 }

@@ -5,9 +5,13 @@ import {
   TAB_PART_SUFFIX,
   type Measure,
   type MeasureRange,
+  type NotationLayout,
   type Timeline,
 } from '@scorelark/client-core/score'
 import type { ChunkStore } from './ChunkStore'
+import { applyChordOffsets, completePedalLines } from './directions'
+
+const TEMPO_MARK_SELECTOR = 'direction[placement="above"]'
 
 /** The clefs, key, meter and other children of `<attributes>` in force, by name and staff. */
 type Attributes = Map<string, Element>
@@ -54,32 +58,6 @@ function removeAll(parent: Element, selector: string) {
   parent.querySelectorAll(selector).forEach((element) => element.remove())
 }
 
-function copyPedalSign(direction: Element, type: 'start' | 'stop'): Element {
-  const copy = direction.cloneNode(true) as Element
-  copy.querySelector('pedal')?.setAttribute('type', type)
-  copy.querySelector('offset')?.remove()
-  return copy
-}
-
-/** Starts and ends within the system any pedal line that crosses its edges. */
-function completePedalLines(part: Element) {
-  const signs = [...part.querySelectorAll('direction')].filter((direction) =>
-    direction.querySelector('pedal')
-  )
-  const [firstSign, lastSign] = [signs.at(0), signs.at(-1)]
-  if (firstSign?.querySelector('[type="stop"]')) {
-    const isAtStart =
-      firstSign.parentElement === part.firstElementChild &&
-      firstSign.matches('backup + direction') &&
-      !firstSign.querySelector('offset')
-    if (isAtStart) firstSign.remove()
-    else part.querySelector('attributes')?.after(copyPedalSign(firstSign, 'start'))
-  }
-  if (lastSign?.querySelector('[type="start"]')) {
-    part.lastElementChild?.append(copyPedalSign(lastSign, 'stop'))
-  }
-}
-
 function isMeterChanged(measure: Measure, previous: Measure | undefined): boolean {
   return (
     measure.timeSignature.numerator !== previous?.timeSignature.numerator ||
@@ -91,7 +69,7 @@ function isMeterChanged(measure: Measure, previous: Measure | undefined): boolea
 export function buildSystemXml(
   chunks: ChunkStore,
   { measures }: Timeline,
-  xmlPartIds: string[],
+  { xmlPartIds, chordPartId }: NotationLayout,
   { firstMeasureIndex, lastMeasureIndex }: MeasureRange
 ): XMLDocument {
   const xml = document.implementation.createDocument(null, 'score-partwise')
@@ -116,8 +94,9 @@ export function buildSystemXml(
     // The only slurs are those of hammer-ons, for which OpenSheetMusicDisplay draws its own arc.
     removeAll(part, 'slur')
     part.querySelector('time')?.setAttribute('print-object', showsMeter ? 'yes' : 'no')
-    // Only the top staff shows chord symbols and the tempo mark.
-    if (partList.childElementCount > 1) removeAll(part, 'harmony, direction[placement="above"]')
+    if (part.id === chordPartId) applyChordOffsets(part)
+    else removeAll(part, 'harmony')
+    if (partList.childElementCount > 1) removeAll(part, TEMPO_MARK_SELECTOR)
   }
   return xml
 }

@@ -53,4 +53,4 @@ const connection: ScoreViewConnection = {
 // Without this session type, the silent switch of an iPhone mutes Web Audio.
 if (navigator.audioSession) navigator.audioSession.type = 'playback'
 
-createScoreView(document.body, connection, loadSoundAssets)
+createScoreView(document.body, document.title, connection, loadSoundAssets)

@@ -9,6 +9,7 @@ import {
   selectNotes,
   selectScore,
   selectSilentChannelIds,
+  translateScoreText,
   type NoteOffset,
   type RollLayout,
   type RollPoint,
@@ -16,7 +17,7 @@ import {
   type ScoreSession,
   type ScoreState,
 } from '@scorelark/client-core/score'
-import { createDiv, getEventPoint, setPixelStyle } from '../dom'
+import { createDiv, createScroller, getEventPoint, setPixelStyle } from '../dom'
 import { paintRoll } from './paintRoll'
 import { listenForPointer } from './pointerInput'
 
@@ -40,8 +41,7 @@ export class PianoRoll {
     container: HTMLElement,
     private readonly session: ScoreSession
   ) {
-    this.scroller = createDiv('score-roll', container)
-    this.scroller.tabIndex = 0
+    this.scroller = createScroller('score-roll', container, translateScoreText('views.pianoRoll'))
     this.content = createDiv('score-roll-content', this.scroller)
     this.content.append(this.canvas)
     this.layout = this.buildLayout()

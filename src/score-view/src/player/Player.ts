@@ -20,6 +20,15 @@ const END_TOLERANCE_SEC = 0.01
 const AUDITION_SEC = 0.5
 const AUDITION_VELOCITY = 96
 
+export const DEFAULT_SETTINGS: PlayerSettings = {
+  rate: 1,
+  loop: null,
+  hasMetronome: false,
+  hasCountIn: false,
+  silentChannelIds: [],
+  trackId: null,
+}
+
 /**
  * Owns the playback position. It schedules notes and clicks on the synthesizer's clock. While the
  * client plays an audio track instead of the notes, it commands that track and follows its clock.
@@ -28,14 +37,7 @@ export class Player {
   private timeline: Timeline = { beats: [], measures: [], durationSec: 0 }
   private metronome = buildMetronome(this.timeline)
   private channels: SequenceChannel[] = []
-  private settings: PlayerSettings = {
-    rate: 1,
-    loop: null,
-    hasMetronome: false,
-    hasCountIn: false,
-    silentChannelIds: [],
-    trackId: null,
-  }
+  private settings = DEFAULT_SETTINGS
   private state: PlayerStatus['state'] = 'paused'
   private pausedPositionSec = 0
   private pass: Pass | null = null

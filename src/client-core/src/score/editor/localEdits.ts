@@ -1,4 +1,4 @@
-import { SEMITONES_PER_OCTAVE, SPELLINGS } from '../labels'
+import { SEMITONES_PER_OCTAVE, SPELLINGS } from '../pitches'
 import { convertTickToSeconds } from '../timeline'
 import type { Note, Operation, PutNote, Revision } from '../types'
 

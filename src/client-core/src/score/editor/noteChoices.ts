@@ -1,12 +1,12 @@
 import type { ChoiceSpec } from '../choice'
+import { formatHand } from '../labels'
 import {
   DRUM_PITCHES,
   formatDrum,
-  formatHand,
   formatSpelling,
   SEMITONES_PER_OCTAVE,
   SPELLINGS,
-} from '../labels'
+} from '../pitches'
 import { listRange } from '../numbers'
 import { getInstrument, getPart, isDrumPart } from '../parts'
 import { t } from '../text'

@@ -1,5 +1,5 @@
 import { createId } from '../ids'
-import { DRUM_PITCHES } from '../labels'
+import { DRUM_PITCHES } from '../pitches'
 import { clamp } from '../numbers'
 import { getPart, isDrumPart } from '../parts'
 import type { Note, PutNote, Score } from '../types'

@@ -1,5 +1,5 @@
 import type { ChoiceSpec } from '../choice'
-import { formatKey, MAX_KEY_FIFTHS, SEMITONES_PER_OCTAVE } from '../labels'
+import { formatKey, MAX_KEY_FIFTHS, SEMITONES_PER_OCTAVE } from '../pitches'
 import { listRange } from '../numbers'
 import { t } from '../text'
 import type { Operation, Revision } from '../types'

@@ -11,7 +11,8 @@ export interface Corrections {
   scoreChoices: Choice[]
   parts: { id: string; name: string; color: string; choices: Choice[] }[]
   composer: string
-  setComposer(text: string): void
+  /** Resolves to any error message, which is also shown as the editor's notice. */
+  setComposer(text: string): Promise<string | null>
 }
 
 export function useCorrections(): Corrections {
@@ -29,10 +30,10 @@ export function useCorrections(): Corrections {
       choices: listPartCorrections(score, part).map(bindCorrection),
     })),
     composer: revision.composer,
-    setComposer(text) {
+    async setComposer(text) {
       const composer = text.trim()
-      if (composer !== revision.composer)
-        void editor.applyCorrection({ type: 'setComposer', composer })
+      if (composer === revision.composer) return null
+      return editor.applyCorrection({ type: 'setComposer', composer })
     },
   }
 }

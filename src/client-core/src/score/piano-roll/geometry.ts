@@ -1,5 +1,5 @@
 import type { NoteOffset } from '../editor/noteOperations'
-import { formatPitch } from '../labels'
+import { formatPitch } from '../pitches'
 import { clamp } from '../numbers'
 import { getPartColor, isDrumPart, listVisibleParts } from '../parts'
 import type { ScorePress } from '../protocol'
@@ -30,16 +30,18 @@ export interface RollLayout {
   parts: Map<string, { name: string; color: string; isDrums: boolean }>
 }
 
-export const ROLL_KEYBOARD_WIDTH = 48
+export const ROLL_KEYBOARD_WIDTH = 52
 export const ROLL_BLACK_KEY_WIDTH = 28
 export const ROLL_RULER_HEIGHT = 24
 
 const QUARTER_WIDTH = 40
-const MIN_ROW_HEIGHT = 10
+const MIN_ROW_HEIGHT = 7
+const MIN_DRUM_ROW_HEIGHT = 9
 const MAX_ROW_HEIGHT = 20
+const MAX_ZOOMED_ROW_HEIGHT = 26
 const MIN_NOTE_WIDTH = 4
 const MAX_DRUM_TICKS = TICKS_PER_QUARTER / 4
-const MIN_LABELLED_NOTE = { width: 26, height: 13 }
+const MIN_LABELLED_NOTE = { width: 26, height: 12 }
 
 export function buildRollLayout(
   score: Score,
@@ -60,7 +62,9 @@ export function buildRollLayout(
   )
   const rows = listRows(revision.notes, parts, viewportHeight / MAX_ROW_HEIGHT)
   const fittingHeight = viewportHeight / rows.length
-  const rowHeight = Math.max(fittingHeight, MIN_ROW_HEIGHT * zoom)
+  const minHeight = rows.at(-1)?.kind === 'drum' ? MIN_DRUM_ROW_HEIGHT : MIN_ROW_HEIGHT
+  const zoomedHeight = Math.min(zoom * Math.max(fittingHeight, minHeight), MAX_ZOOMED_ROW_HEIGHT)
+  const rowHeight = Math.max(fittingHeight, zoomedHeight)
   const tickWidth = (zoom * QUARTER_WIDTH) / TICKS_PER_QUARTER
   const size = { width: revision.endTick * tickWidth, height: rows.length * rowHeight }
   return { revision, rows, rowHeight, tickWidth, parts, ...size }

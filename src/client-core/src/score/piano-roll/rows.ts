@@ -1,5 +1,5 @@
 import { colors } from '../../theme/tokens'
-import { DRUM_PITCHES, formatDrum, formatPitch, SEMITONES_PER_OCTAVE } from '../labels'
+import { DRUM_PITCHES, formatDrum, formatPitch, SEMITONES_PER_OCTAVE } from '../pitches'
 import { listRange } from '../numbers'
 import type { Note } from '../types'
 
@@ -21,9 +21,9 @@ export const KEY_COLORS = {
 }
 
 const MIDDLE_C = 60
-const PITCH_MARGIN = 2
+const PITCH_MARGIN = 1
 /** The range grows in steps, so that the rows rarely move while a note is edited. */
-const RANGE_STEP = 6
+const RANGE_STEP = 4
 const BLACK_PITCH_CLASSES = [1, 3, 6, 8, 10]
 
 function buildKeyRow(pitchMidi: number): RollRow {

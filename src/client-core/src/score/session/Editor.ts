@@ -102,9 +102,10 @@ export class Editor {
     }
   }
 
-  async applyCorrection(operation: Operation): Promise<void> {
+  async applyCorrection(operation: Operation): Promise<string | null> {
     const message = await this.applyOnServer([operation], t('editor.correctionRejected'))
     if (message) this.showNotice('warning', message)
+    return message
   }
 
   /** Saves and leaves the editor. Returns the new revision's number, or null if nothing was saved. */

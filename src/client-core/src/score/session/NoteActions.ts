@@ -7,7 +7,7 @@ import {
   type NoteChanges,
   type NoteOffset,
 } from '../editor/noteOperations'
-import { DRUM_PITCHES } from '../labels'
+import { DRUM_PITCHES } from '../pitches'
 import { clamp } from '../numbers'
 import { getInstrument, getPart, isDrumPart } from '../parts'
 import type { RollRow } from '../piano-roll/rows'

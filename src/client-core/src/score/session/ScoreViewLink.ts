@@ -3,7 +3,7 @@ import type { ScoreApi } from '../api/scoreApi'
 import type { Draft } from '../editor/reducer'
 import { getTrackId } from '../player/audioSources'
 import { buildSequence, getPlaybackDurationSec } from '../player/sequence'
-import type { NotationLayout, NoteMarks, PlayerSettings, ScoreViewCommand } from '../protocol'
+import type { NotationLayout, ScoreMarks, PlayerSettings, ScoreViewCommand } from '../protocol'
 import type { Chunk } from '../types'
 import { buildNotationLayout } from '../viewer/notationLayout'
 import { isUncertain } from '../viewer/selection'
@@ -25,11 +25,12 @@ function buildLayout(state: ScoreState, { revision }: Draft): NotationLayout | n
   return buildNotationLayout(score, state.view, state.hiddenPartIds, state.notationZoom)
 }
 
-function buildMarks(state: ScoreState): NoteMarks {
+function buildMarks(state: ScoreState): ScoreMarks {
   const uncertainNotes = state.showsUncertain ? selectRevision(state).notes.filter(isUncertain) : []
   return {
     selectedNoteIds: state.selectedNoteIds,
     uncertainNoteIds: uncertainNotes.map((note) => note.id),
+    showsCursor: state.showsCursor,
   }
 }
 
@@ -126,7 +127,8 @@ export class ScoreViewLink {
     if (!this.isReady || !state.isLoaded) return
     const revision = selectRevision(state)
     this.syncNotation(state)
-    if (this.hasChanged('marks', [state.selectedNoteIds, state.showsUncertain && revision])) {
+    const { selectedNoteIds, showsCursor, showsUncertain } = state
+    if (this.hasChanged('marks', [selectedNoteIds, showsCursor, showsUncertain && revision])) {
       this.send({ type: 'setMarks', marks: buildMarks(state) })
     }
     // The sequence is the largest message, so it waits until it is to be heard.

@@ -28,6 +28,7 @@ export interface ScoreState {
   stepTicks: number
 
   view: ScoreView
+  showsCursor: boolean
   notationZoom: number
   rollZoom: number
   hiddenPartIds: string[]
@@ -54,7 +55,7 @@ export interface ScoreState {
 export type ScoreStore = StoreApi<ScoreState>
 
 /** Stands in until the score is loaded, so that the score view can start up in the meantime. */
-const EMPTY_REVISION: Revision = {
+export const EMPTY_REVISION: Revision = {
   schemaVersion: 1,
   number: 0,
   mode: 'single',
@@ -90,6 +91,7 @@ export function createScoreStore(): ScoreStore {
     notice: null,
     stepTicks: DURATION_TICKS.sixteenth,
     view: 'notation',
+    showsCursor: true,
     notationZoom: 1,
     rollZoom: 1,
     hiddenPartIds: [],

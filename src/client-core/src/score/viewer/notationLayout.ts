@@ -1,5 +1,5 @@
-import { SEMITONES_PER_OCTAVE } from '../labels'
-import { getInstrument, isDrumPart, listVisibleParts } from '../parts'
+import { SEMITONES_PER_OCTAVE } from '../pitches'
+import { getInstrument, isDrumPart, isTransposingPart, listVisibleParts } from '../parts'
 import { TAB_PART_SUFFIX, type NotationLayout } from '../protocol'
 import { findMeasureAtTick, TICKS_PER_QUARTER } from '../timeline'
 import type { Key, Measure, Note, Revision, Score } from '../types'
@@ -8,6 +8,7 @@ import type { Key, Measure, Note, Revision, Score } from '../types'
 const QUARTER_NOTE_WIDTH = 3.3
 const MIN_NOTE_WIDTH = 1.8
 const ACCIDENTAL_NOTE_WIDTH = 3.1
+const MIN_MEASURE_WIDTH = 10
 const BARLINE_WIDTH = 1.5
 const CHARACTER_WIDTH = 1.1
 /** A note twice as long gets about a third more space. */
@@ -52,7 +53,10 @@ function estimateMeasureWidths(revision: Revision, isPitchedByPartId: Map<string
     addColumn(findMeasureAtTick(revision, tick), tick, CHARACTER_WIDTH * symbol.length)
   }
   return revision.measures.map((measure) =>
-    Math.round(sumColumnWidths(measure, columnsByMeasure[measure.index]))
+    Math.max(
+      MIN_MEASURE_WIDTH,
+      Math.round(sumColumnWidths(measure, columnsByMeasure[measure.index]))
+    )
   )
 }
 
@@ -66,9 +70,13 @@ export function buildNotationLayout(
   const isTab = view === 'tab' && parts[0].hasTab
   const staffCounts = parts.map((part) => getInstrument(score, part).staffCount + Number(isTab))
   const isPitchedByPartId = new Map(parts.map((part) => [part.id, !isDrumPart(score, part)]))
+  const chordPart = parts.find(
+    (part) => !isTransposingPart(score, part) && !isDrumPart(score, part)
+  )
   return {
     // OpenSheetMusicDisplay draws no rests in TAB, so the staff above it gives the rhythm.
     xmlPartIds: parts.flatMap(({ id }) => (isTab ? [id, id + TAB_PART_SUFFIX] : id)),
+    chordPartId: (chordPart ?? parts[0]).id,
     staffCount: staffCounts.reduce((total, count) => total + count, 0),
     measureWidths: estimateMeasureWidths(score.revision, isPitchedByPartId),
     zoom,

@@ -22,7 +22,7 @@ import { NudgePad } from './NudgePad'
 
 export function EditorPanel() {
   return (
-    <ScrollView alwaysBounceVertical={false}>
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.panel}>
       <SelectionBar />
       <NudgePad />
       <EditorTools />
@@ -132,6 +132,7 @@ function EditorTools() {
 }
 
 const styles = StyleSheet.create({
+  panel: { flexGrow: 1, justifyContent: 'space-evenly' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -49,11 +49,11 @@ const styles = StyleSheet.create({
     backgroundColor: KEY_COLORS.black,
   },
   label: {
-    paddingRight: 3,
+    position: 'absolute',
+    right: 3,
     color: KEY_COLORS.label,
     fontFamily: fontFamilies.semibold,
     fontSize: 9,
     lineHeight: 10,
-    textAlign: 'right',
   },
 })

@@ -61,6 +61,8 @@ function useRollPan(layout: RollLayout, scroll: RollScroll, drag: SharedValue<No
     .filter((note) => isEditing && layout.parts.has(note.partId))
     .map((note) => getNoteRectangle(layout, note))
   const { x, y, maxX, maxY, userScrollTimeMs } = scroll
+  // The gesture's own translation leaves out the distance that it took to activate.
+  const touchStart = useSharedValue({ x: 0, y: 0 })
   const { rowHeight } = layout
   const stepWidth = stepTicks * layout.tickWidth
 
@@ -75,6 +77,7 @@ function useRollPan(layout: RollLayout, scroll: RollScroll, drag: SharedValue<No
     onBegin: (event) => {
       cancelAnimation(x)
       cancelAnimation(y)
+      touchStart.set({ x: event.x, y: event.y })
       drag.set(findDrag(rectangles, { x: event.x + x.get(), y: event.y + y.get() }))
     },
     onUpdate: (event) => {
@@ -82,8 +85,8 @@ function useRollPan(layout: RollLayout, scroll: RollScroll, drag: SharedValue<No
       userScrollTimeMs.set(Date.now())
       if (current) {
         drag.set({
-          x: stepWidth * Math.round(event.translationX / stepWidth),
-          y: rowHeight * Math.round(event.translationY / rowHeight),
+          x: stepWidth * Math.round((event.x - touchStart.get().x) / stepWidth),
+          y: rowHeight * Math.round((event.y - touchStart.get().y) / rowHeight),
           isResizing: current.isResizing,
         })
       } else {

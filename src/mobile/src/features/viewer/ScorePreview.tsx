@@ -35,7 +35,7 @@ function PreviewPage({ partIds, onRendered, onError }: Omit<ScorePreviewProps, '
       .filter((id) => partIds.length > 0 && !partIds.includes(id))
   )
   useEffect(
-    () => store.setState({ hiddenPartIds, notationStatus: 'pending' }),
+    () => store.setState({ hiddenPartIds, showsCursor: false, notationStatus: 'pending' }),
     [store, hiddenPartIds]
   )
 
