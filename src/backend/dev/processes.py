@@ -42,6 +42,7 @@ class StackLayout(BaseSettings):
 
 def build_commands(layout: StackLayout) -> dict[str, list[str]]:
     python = [sys.executable, "-m"]
+    low_priority = ["nice", "-n", "5"]
     redis = ["redis-server", "--save", "", "--loglevel", "warning"]
     gunicorn = [*python, "gunicorn", "--config=python:scorelark.server.gunicorn_config", "--graceful-timeout=1"]
     worker = [*python, "celery", "--quiet", "--app=dev.server:celery", "worker", "--without-mingle", "--without-gossip"]
@@ -50,6 +51,7 @@ def build_commands(layout: StackLayout) -> dict[str, list[str]]:
         "redis": [*redis, "--bind", "127.0.0.1", "--port", str(layout.redis_port)],
         "api": [*gunicorn, f"--bind={layout.api_host}:{layout.api_port}", "dev.server:app"],
         "transcriptions": [
+            *low_priority,
             *worker,
             "--queues=transcriptions",
             "--include=scorelark.server.transcriptions.tasks",

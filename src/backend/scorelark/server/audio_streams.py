@@ -5,15 +5,15 @@ import subprocess
 from collections.abc import Sequence
 from dataclasses import dataclass
 from pathlib import Path
-from threading import BoundedSemaphore
 
 from scorelark.audio.decoding import MAX_DURATION_SEC, MIN_DURATION_SEC, decode_audio, validate_duration
 from scorelark.audio.samples import SAMPLE_RATE
+from scorelark.server.concurrency import ConcurrencyLimit
 
 FFMPEG_TIMEOUT_SEC = 300
-MAX_FFMPEG_PROCESS_COUNT = 4
 
-ffmpeg_semaphore = BoundedSemaphore(MAX_FFMPEG_PROCESS_COUNT)
+measuring_limit = ConcurrencyLimit("audio measuring", slot_count=4)
+mixing_limit = ConcurrencyLimit("audio mixing", slot_count=4)
 
 
 @dataclass(frozen=True)
@@ -30,8 +30,10 @@ class AudioProperties:
     sample_rate: int
 
 
+@measuring_limit.acquire_slot()
 def measure_audio(span: AudioSpan) -> AudioProperties:
     """Count the decoded samples of `span`. Raises `EngineError` if its format or its duration is not allowed."""
+    # Decoding the first seconds rejects another format with the same error as the engine.
     decode_audio(span.file, span.demuxers, span.start_sec, span.start_sec + MIN_DURATION_SEC + 1)
     arguments = [
         *build_input_arguments(span),
@@ -52,6 +54,7 @@ def measure_audio(span: AudioSpan) -> AudioProperties:
     return AudioProperties(min(duration_sec, MAX_DURATION_SEC), sample_rate)
 
 
+@mixing_limit.acquire_slot()
 def mix_to_mp3(added_spans: Sequence[AudioSpan], subtracted_spans: Sequence[AudioSpan], output_file: Path) -> None:
     """Write a constant-bitrate MP3, which seeks exactly, with the length of the first span."""
     gains = [1] * len(added_spans) + [-1] * len(subtracted_spans)
@@ -74,5 +77,4 @@ def build_input_arguments(span: AudioSpan) -> list[str]:
 
 def run_ffmpeg(arguments: Sequence[str]) -> bytes:
     command = ["ffmpeg", "-nostdin", "-v", "error", *arguments]
-    with ffmpeg_semaphore:
-        return subprocess.run(command, capture_output=True, timeout=FFMPEG_TIMEOUT_SEC, check=True).stdout
+    return subprocess.run(command, capture_output=True, timeout=FFMPEG_TIMEOUT_SEC, check=True).stdout

@@ -5,12 +5,12 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from datetime import UTC, datetime
 from enum import StrEnum
+from typing import cast
 from uuid import UUID, uuid4
 
 import sqlalchemy as sa
-from flask import Flask
-from flask_sqlalchemy_lite import SQLAlchemy
-from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+from flask import Flask, current_app, g
+from sqlalchemy.orm import DeclarativeBase, Mapped, Session, mapped_column
 
 SQLITE_PRAGMAS = ("busy_timeout=30000", "journal_mode=WAL", "foreign_keys=ON", "secure_delete=ON")
 CONSTRAINT_NAMES = {
@@ -19,11 +19,27 @@ CONSTRAINT_NAMES = {
     "ix": "ix_%(table_name)s_%(column_0_N_name)s",
     "uq": "uq_%(table_name)s_%(column_0_N_name)s",
 }
+ENGINE_OPTIONS = {"pool_size": 10, "max_overflow": 10, "pool_pre_ping": True, "hide_parameters": True}
 
-db = SQLAlchemy(
-    engine_options={"pool_size": 10, "max_overflow": 10, "pool_pre_ping": True, "hide_parameters": True},
-    session_options={"expire_on_commit": False},
-)
+
+class Database:
+    """The application's engine, and one session per application context.
+
+    Flask-SQLAlchemy-Lite offers the same, but starts a thread and an event loop after every request.
+    """
+
+    @property
+    def engine(self) -> sa.Engine:
+        return cast(sa.Engine, current_app.extensions["database_engine"])
+
+    @property
+    def session(self) -> Session:
+        if "database_session" not in g:
+            g.database_session = Session(self.engine, expire_on_commit=False)
+        return cast(Session, g.database_session)
+
+
+db = Database()
 
 
 def get_current_time() -> datetime:
@@ -56,10 +72,10 @@ class Entity(Base):
 
 
 def init_database(app: Flask, database_url: str) -> None:
-    app.config["SQLALCHEMY_ENGINES"] = {"default": database_url}
-    db.init_app(app)
-    with app.app_context():
-        configure_engine(db.engine)
+    engine = sa.create_engine(database_url, **ENGINE_OPTIONS)
+    configure_engine(engine)
+    app.extensions["database_engine"] = engine
+    app.teardown_appcontext(lambda _error: release_connection())
 
 
 def configure_engine(engine: sa.Engine) -> None:

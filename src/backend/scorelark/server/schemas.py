@@ -6,8 +6,9 @@ from typing import Annotated, Any
 from apiflask import FileSchema
 from flask.json.provider import DefaultJSONProvider
 from pydantic import BaseModel, ConfigDict, Field
-from pydantic.alias_generators import to_camel
 from pydantic_core import from_json
+
+from scorelark.domain.serialization import JsonSerializable
 
 SEPARATOR_PATTERN = re.compile(r"[\s\x00-\x1f\x7f-\x9f\ufeff\ufffe\uffff]+")
 BINARY_FILE = FileSchema(type="string", format="binary")
@@ -24,13 +25,7 @@ class PydanticJsonProvider(DefaultJSONProvider):
 
 
 class ApiModel(BaseModel):
-    model_config = ConfigDict(
-        alias_generator=to_camel,
-        validate_by_name=True,
-        serialize_by_alias=True,
-        allow_inf_nan=False,
-        json_schema_serialization_defaults_required=True,
-    )
+    model_config = JsonSerializable.__pydantic_config__
 
 
 class ResponseModel(ApiModel):

@@ -3,7 +3,6 @@
 from collections.abc import Iterable
 from functools import partial
 from http import HTTPStatus
-from threading import BoundedSemaphore
 from uuid import UUID
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
@@ -14,8 +13,9 @@ from socketio import RedisManager, exceptions
 
 from scorelark.server.accounts.authentication import authenticate_access_token
 from scorelark.server.accounts.models import AuthSession
+from scorelark.server.concurrency import ConcurrencyLimit
 from scorelark.server.database import call_after_commit, db
-from scorelark.server.errors import ErrorCode
+from scorelark.server.errors import ApiError, ErrorCode
 from scorelark.server.gunicorn_config import MAX_SOCKET_COUNT
 from scorelark.server.schemas import ResponseModel
 from scorelark.server.task_queue import REDIS_TIMEOUTS
@@ -28,17 +28,16 @@ class SocketLimitMiddleware:
 
     def __init__(self, wsgi_app: WSGIApplication, max_socket_count: int) -> None:
         self.wsgi_app = wsgi_app
-        self.semaphore = BoundedSemaphore(max_socket_count)
+        self.limit = ConcurrencyLimit("socket", max_socket_count, wait_timeout_sec=0)
 
     def __call__(self, environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
         if not environ["PATH_INFO"].startswith("/socket.io"):
             return self.wsgi_app(environ, start_response)
-        if not self.semaphore.acquire(blocking=False):
-            return Response(status=HTTPStatus.SERVICE_UNAVAILABLE)(environ, start_response)
         try:
-            return self.wsgi_app(environ, start_response)
-        finally:
-            self.semaphore.release()
+            with self.limit.acquire_slot():
+                return self.wsgi_app(environ, start_response)
+        except ApiError:
+            return Response(status=HTTPStatus.SERVICE_UNAVAILABLE)(environ, start_response)
 
 
 def init_sockets(app: Flask, redis_url: str) -> None:

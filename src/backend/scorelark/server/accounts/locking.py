@@ -21,7 +21,11 @@ def lock_user(user_id: UUID) -> User | None:
 def begin_user_write(user_id: UUID) -> Iterator[User]:
     """Open a write transaction for a request of the user `user_id`."""
     with begin_write():
-        user = lock_user(user_id)
-        if user is None or user.deletion_requested_at:
-            raise ApiError(ErrorCode.UNAUTHORIZED, f"userId={user_id} is deleted")
-        yield user
+        yield require_active_user(lock_user(user_id))
+
+
+def require_active_user(user: User | None) -> User:
+    """The account may have been deleted since the request was authenticated."""
+    if user is None or user.deletion_requested_at:
+        raise ApiError(ErrorCode.UNAUTHORIZED, "the caller's account is deleted")
+    return user

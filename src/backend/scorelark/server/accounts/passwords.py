@@ -3,31 +3,30 @@
 import secrets
 from datetime import timedelta
 from hashlib import sha256
-from threading import BoundedSemaphore
 
 import sqlalchemy as sa
 from werkzeug.security import check_password_hash, generate_password_hash
 
 from scorelark.server.accounts.models import User
+from scorelark.server.concurrency import ConcurrencyLimit
 from scorelark.server.database import begin_write, db, get_current_time, release_connection
 from scorelark.server.errors import ApiError, ErrorCode
 
 RESET_TOKEN_LIFETIME = timedelta(hours=1)
 HASH_METHOD = "scrypt:8192:8:10"
 """2.5 times the work of Werkzeug's default, in 8 MB instead of 32."""
-MAX_CONCURRENT_HASH_COUNT = 2
 
-hashing_semaphore = BoundedSemaphore(MAX_CONCURRENT_HASH_COUNT)
+hashing_limit = ConcurrencyLimit("password hashing", slot_count=2)
 
 
 def hash_password(password: str) -> str:
-    with hashing_semaphore:
+    with hashing_limit.acquire_slot():
         return generate_password_hash(password, HASH_METHOD)
 
 
 def verify_password(user: User, password: str) -> bool:
     release_connection()
-    with hashing_semaphore:
+    with hashing_limit.acquire_slot():
         return check_password_hash(user.password_hash, password)
 
 

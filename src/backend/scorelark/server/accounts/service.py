@@ -5,7 +5,7 @@ from uuid import UUID
 import sqlalchemy as sa
 from sqlalchemy.exc import IntegrityError
 
-from scorelark.server.accounts.locking import begin_user_write
+from scorelark.server.accounts.locking import begin_user_write, require_active_user
 from scorelark.server.accounts.models import User
 from scorelark.server.accounts.passwords import hash_password, lock_user_by_reset_token, verify_password
 from scorelark.server.accounts.schemas import AccountResponse
@@ -16,6 +16,10 @@ from scorelark.server.billing.usage import compute_usage
 from scorelark.server.database import begin_write, call_after_commit, db
 from scorelark.server.errors import ApiError, ErrorCode
 from scorelark.server.settings import get_settings
+
+
+def get_user(user_id: UUID) -> User:
+    return require_active_user(db.session.get(User, user_id))
 
 
 def create_account(email: str, password: str) -> Tokens:
@@ -40,7 +44,7 @@ def authenticate_credentials(email: str, password: str) -> Tokens:
 
 
 def change_password(user_id: UUID, current_password: str, new_password: str) -> Tokens:
-    if not verify_password(db.get_or_abort(User, user_id), current_password):
+    if not verify_password(get_user(user_id), current_password):
         raise ApiError(ErrorCode.INCORRECT_PASSWORD, "currentPassword is incorrect")
     password_hash = hash_password(new_password)
     with begin_user_write(user_id) as user:
@@ -63,7 +67,7 @@ def replace_password(user: User, password_hash: str) -> Tokens:
 
 
 def describe_account(user_id: UUID) -> AccountResponse:
-    user = db.get_or_abort(User, user_id)
+    user = get_user(user_id)
     return AccountResponse(
         id=user.id,
         email=user.email,

@@ -8,13 +8,13 @@ from collections.abc import Sequence
 from contextlib import suppress
 from dataclasses import dataclass
 from pathlib import Path
-from threading import BoundedSemaphore
 from typing import Protocol
 
 import structlog
 from pydantic import BaseModel, ValidationError
 
 from scorelark.audio.samples import SAMPLE_RATE
+from scorelark.server.concurrency import ConcurrencyLimit
 from scorelark.server.errors import ApiError, ErrorCode
 from scorelark.server.sources.video_links import VIDEO_HOSTS
 
@@ -24,9 +24,8 @@ MAX_BITRATE_KBPS = 4000
 """With the 10 min limit on the span, this bounds a download to 300 MB."""
 FORMAT_SELECTOR = f"(bestaudio/worst[acodec!=?none])[tbr<=?{MAX_BITRATE_KBPS}]"
 FLAC_OUTPUT_ARGUMENTS = f"-vn -ac 2 -ar {SAMPLE_RATE} -c:a flac -sample_fmt s16 -f flac"
-MAX_PROCESS_COUNT = 4
 
-process_semaphore = BoundedSemaphore(MAX_PROCESS_COUNT)
+process_limit = ConcurrencyLimit("yt-dlp", slot_count=4, wait_timeout_sec=10)
 
 
 class VideoMetadata(BaseModel):
@@ -75,7 +74,7 @@ class YtDlpDownloader:
         command = [sys.executable, "-m", "yt_dlp", "--ignore-config", "--no-playlist", "--match-filters", "!is_live"]
         command += ["--use-extractors", ",".join(self.extractor_names), "--format", FORMAT_SELECTOR]
         try:
-            with process_semaphore:
+            with process_limit.acquire_slot():
                 return run_process_group([*command, *arguments, "--", url], timeout_sec).strip()
         except subprocess.TimeoutExpired as error:
             raise ApiError(ErrorCode.SOURCE_UNAVAILABLE, f"videoUrl={url} exceeded timeoutSec={timeout_sec}") from error

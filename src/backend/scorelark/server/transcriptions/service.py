@@ -23,7 +23,7 @@ MODE_SPECIFIC_FIELDS = {"requested_instruments", "auto_detect"}
 
 def create_transcription(user_id: UUID, request: CreateTranscriptionRequest) -> Transcription:
     transcription = Transcription(**request.model_dump(by_alias=False), parts=[])
-    transcription.build_options()
+    transcription.build_options()  # Raises if the options are invalid.
     with begin_user_write(user_id) as user:
         if existing_transcription := find_by_idempotency_key(user_id, request.idempotency_key):
             return existing_transcription
