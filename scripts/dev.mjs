@@ -1,5 +1,5 @@
 // Starts the development stack: npm run dev [-- --only server,browser,phone,metro] [--no-seed] [--build]
-// With --build, the browser version is built once and served without hot reloading.
+// With --build, the browser version and the phone preview are built once and served without hot reloading.
 import { resolve } from 'node:path'
 import { PassThrough } from 'node:stream'
 import { fileURLToPath } from 'node:url'
@@ -38,6 +38,7 @@ const SCORE_PAGE_BUILD = { name: 'score-view', command: 'npm run build -w @score
  */
 function defineComponents({ shouldSeed, shouldBuild }) {
   const frontendScript = `${shouldBuild ? 'preview' : 'dev'} -w @scorelark/frontend`
+  const phoneScript = `${shouldBuild ? 'preview:static' : 'preview'} -w @scorelark/mobile`
   const seedPrefix = shouldSeed ? `${PYTHON} dev.seed && ` : ''
   return {
     server: {
@@ -59,9 +60,7 @@ function defineComponents({ shouldSeed, shouldBuild }) {
     },
     phone: {
       setup: SCORE_PAGE_BUILD,
-      processes: [
-        defineClient('phone', 'preview -w @scorelark/mobile', `http://localhost:${PORTS.phone}`),
-      ],
+      processes: [defineClient('phone', phoneScript, `http://localhost:${PORTS.phone}`)],
     },
     metro: {
       setup: SCORE_PAGE_BUILD,
