@@ -1,15 +1,13 @@
 import { transformAsync } from '@babel/core'
 import react from '@vitejs/plugin-react'
-import { parseArgs } from 'node:util'
 import { defineConfig, type Plugin } from 'vite'
 
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json']
 const WORKLET_PATTERN = /react-native-(reanimated|gesture-handler)|'worklet'/
 
-const { values: options } = parseArgs({
-  options: { port: { type: 'string', default: '5174' } },
-  strict: false,
-})
+const API_URL = process.env.SCORELARK_API_URL ?? null
+// Each stack has its own directory, so that the tests can run beside `npm run dev`.
+const STACK_DIRECTORY = `../../node_modules/.vite/${API_URL ? new URL(API_URL).port : 'default'}`
 
 function hasWorklets(code: string, filename: string): boolean {
   if (filename.includes('node_modules')) return filename.endsWith('ReanimatedSwipeable.js')
@@ -36,13 +34,12 @@ const workletsPlugin: Plugin = {
 export default defineConfig({
   root: import.meta.dirname,
   publicDir: '../../../score-view/dist',
-  // Previews that share a cache overwrite each other's dependency bundles.
-  cacheDir: `../../node_modules/.vite/${options.port}`,
+  cacheDir: `${STACK_DIRECTORY}/cache`,
   plugins: [workletsPlugin, react()],
   define: {
     global: 'globalThis',
-    __DEV__: 'true',
-    'process.env.SCORELARK_API_URL': JSON.stringify(process.env.SCORELARK_API_URL ?? null),
+    __DEV__: String(process.env.NODE_ENV !== 'production'),
+    'process.env.SCORELARK_API_URL': JSON.stringify(API_URL),
   },
   resolve: { extensions: EXTENSIONS, alias: { 'react-native': 'react-native-web' } },
   // The app has no dynamic import, so the scan at start-up finds every dependency, and the page
@@ -50,6 +47,12 @@ export default defineConfig({
   optimizeDeps: {
     rolldownOptions: { resolve: { extensions: EXTENSIONS }, plugins: [workletsPlugin] },
   },
-  server: { port: Number(options.port), strictPort: true, warmup: { clientFiles: ['./index.ts'] } },
+  server: { port: 5174, strictPort: true, warmup: { clientFiles: ['./index.ts'] } },
+  build: {
+    outDir: `${STACK_DIRECTORY}/build`,
+    emptyOutDir: true,
+    minify: false,
+    reportCompressedSize: false,
+  },
   clearScreen: false,
 })
