@@ -22,6 +22,8 @@ const variantStyles = StyleSheet.create({
 const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } })
 
 export const MAX_FONT_SCALE = 2
+/** For text in a bar or a button that does not scroll, and would crowd out the content. */
+export const MAX_PINNED_FONT_SCALE = 1.4
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof variantStyles

@@ -6,7 +6,7 @@ import Info from 'lucide-react-native/icons/info'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { stateStyles, useTheme } from '../theme'
-import { AppText } from './AppText'
+import { AppText, MAX_FONT_SCALE, MAX_PINNED_FONT_SCALE } from './AppText'
 import { Icon } from './Icon'
 
 const TONE_ICONS = { info: Info, warning: TriangleAlert, danger: CircleAlert, success: CircleCheck }
@@ -23,6 +23,10 @@ interface BannerProps {
 
 export function Banner({ message, title, tone = 'info', icon, action, isFullWidth }: BannerProps) {
   const backgroundColor = useTheme().colors[`${tone}Tint`]
+  const textProps = {
+    color: tone,
+    maxFontSizeMultiplier: isFullWidth ? MAX_PINNED_FONT_SCALE : MAX_FONT_SCALE,
+  }
   return (
     <View style={[styles.banner, isFullWidth && styles.fullWidth, { backgroundColor }]}>
       <Icon icon={icon ?? TONE_ICONS[tone]} color={tone} size={18} />
@@ -33,11 +37,11 @@ export function Banner({ message, title, tone = 'info', icon, action, isFullWidt
         style={styles.text}
       >
         {title !== undefined && (
-          <AppText variant="secondaryStrong" color={tone}>
+          <AppText variant="secondaryStrong" {...textProps}>
             {title}
           </AppText>
         )}
-        <AppText variant="secondary" color={tone}>
+        <AppText variant="secondary" {...textProps}>
           {message}
         </AppText>
       </View>
@@ -47,7 +51,7 @@ export function Banner({ message, title, tone = 'info', icon, action, isFullWidt
           onPress={() => action.onPress()}
           style={({ pressed }) => [styles.action, pressed && stateStyles.pressed]}
         >
-          <AppText variant="secondaryStrong" color={tone} align="right">
+          <AppText variant="secondaryStrong" {...textProps} align="right">
             {action.label}
           </AppText>
         </Pressable>

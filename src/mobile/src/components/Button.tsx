@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native'
 import { stateStyles, useTheme, type ColorName } from '../theme'
-import { AppText } from './AppText'
+import { AppText, MAX_PINNED_FONT_SCALE } from './AppText'
 import { Icon } from './Icon'
 
 type ButtonVariant = 'primary' | 'secondary' | 'text' | 'danger' | 'dangerSecondary'
@@ -76,6 +76,7 @@ export function Button({
         variant={isCompact ? 'secondaryStrong' : 'bodyStrong'}
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         style={styles.label}
       >
         {label}

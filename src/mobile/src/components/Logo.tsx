@@ -2,8 +2,7 @@ import { logo, spacing } from '@scorelark/client-core'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import { useTheme } from '../theme'
-import { AppText } from './AppText'
-import { MAX_TITLE_FONT_SCALE } from './TopBar'
+import { AppText, MAX_PINNED_FONT_SCALE } from './AppText'
 
 export function Logo({ size }: { size: number }) {
   const { colors } = useTheme()
@@ -21,7 +20,7 @@ export function LogoTitle({ title }: { title: string }) {
   return (
     <View style={styles.title}>
       <Logo size={30} />
-      <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
         {title}
       </AppText>
     </View>

@@ -6,7 +6,7 @@ import { AppText } from './AppText'
 interface SectionProps {
   title: string
   hint?: string
-  children: ReactNode
+  children?: ReactNode
 }
 
 export function Section({ title, hint, children }: SectionProps) {

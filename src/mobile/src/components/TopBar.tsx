@@ -5,10 +5,8 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet, View } from 'react-native'
-import { AppText } from './AppText'
+import { AppText, MAX_PINNED_FONT_SCALE } from './AppText'
 import { IconButton } from './IconButton'
-
-export const MAX_TITLE_FONT_SCALE = 1.4
 
 export interface TopBarProps {
   title?: string
@@ -28,7 +26,7 @@ export function TopBar({ title, subtitle, headerLeft = <BackButton />, headerRig
             role="heading"
             variant="heading"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           >
             {title}
           </AppText>
@@ -38,7 +36,7 @@ export function TopBar({ title, subtitle, headerLeft = <BackButton />, headerRig
             variant="caption"
             color="textMuted"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           >
             {subtitle}
           </AppText>

@@ -58,12 +58,8 @@ export function ModeAndInstrumentsScreen({ navigation, route }: ScreenProps<'Mod
     </>
   )
   return (
-    <Screen
-      isScrollable
-      title={t('settings.heading')}
-      banner={isOnline && account ? <PlanBanner account={account} /> : <OfflineBanner />}
-      footer={footer}
-    >
+    <Screen isScrollable title={t('settings.heading')} banner={<OfflineBanner />} footer={footer}>
+      {account && <PlanBanner account={account} />}
       <Field
         label={t('settings.title')}
         value={values.title}

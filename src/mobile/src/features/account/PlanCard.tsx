@@ -25,11 +25,14 @@ export function PlanCard({ account }: { account: Account }) {
       {isPro ? (
         <Usage account={account} />
       ) : (
-        <Button
-          label={t('mobile:account.upgrade')}
-          isDisabled={!isOnline}
-          onPress={() => navigation.navigate('Paywall')}
-        />
+        <>
+          <Section title={t('account.usage')} hint={t('mobile:account.freeUsage')} />
+          <Button
+            label={t('mobile:account.upgrade')}
+            isDisabled={!isOnline}
+            onPress={() => navigation.navigate('Paywall')}
+          />
+        </>
       )}
     </Card>
   )

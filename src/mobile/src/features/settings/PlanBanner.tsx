@@ -12,8 +12,8 @@ export function PlanBanner({ account }: { account: Account }) {
       label: t('mobile:settings.upgrade'),
       onPress: () => navigation.navigate('Paywall'),
     }
-    return <Banner isFullWidth message={t('settings.demoNotice')} action={action} />
+    return <Banner message={t('settings.demoNotice')} action={action} />
   }
   const { isLimitReached, resetText } = describeUsage(account)
-  return isLimitReached && <Banner isFullWidth tone="warning" message={resetText} />
+  return isLimitReached && <Banner tone="warning" message={resetText} />
 }

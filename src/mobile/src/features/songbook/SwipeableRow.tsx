@@ -24,23 +24,17 @@ interface SwipeableRowProps {
 export function SwipeableRow({ actions, onPress, children }: SwipeableRowProps) {
   const styles = useStyles()
   const swipeableRef = useRef<SwipeableMethods>(null)
-  const [position, setPosition] = useState<'closed' | 'moving' | 'open'>('closed')
+  const [isOpen, setIsOpen] = useState(false)
   const closeActions = () => swipeableRef.current?.close()
-
-  function pressRow() {
-    if (position === 'closed') onPress()
-    if (position === 'open') closeActions()
-  }
-
   return (
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setPosition('moving')}
-      onSwipeableOpen={() => setPosition('open')}
-      onSwipeableClose={() => setPosition('closed')}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
+      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableClose={() => setIsOpen(false)}
       renderRightActions={() => (
-        <View aria-hidden={position === 'closed'} style={styles.actions}>
+        <View aria-hidden={!isOpen} style={styles.actions}>
           {actions.map((action) => (
             <ActionButton key={action.label} action={action} onDone={closeActions} />
           ))}
@@ -53,7 +47,8 @@ export function SwipeableRow({ actions, onPress, children }: SwipeableRowProps) 
         onAccessibilityAction={({ nativeEvent }) =>
           actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
         }
-        onPress={pressRow}
+        // A tap on an open row only closes it.
+        onPress={isOpen ? undefined : onPress}
         onLongPress={() => swipeableRef.current?.openRight()}
         style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       >
