@@ -24,6 +24,7 @@ class StackLayout(BaseSettings):
     redis_port: int = 6380
     frontend_url: str = "http://localhost:5173"
     transcription_process_count: int = 1
+    should_seed: bool = False
 
     @property
     def resolved_database_url(self) -> str:
@@ -44,12 +45,14 @@ def build_commands(layout: StackLayout) -> dict[str, list[str]]:
     python = [sys.executable, "-m"]
     low_priority = ["nice", "-n", "5"]
     redis = ["redis-server", "--save", "", "--loglevel", "warning"]
-    gunicorn = [*python, "gunicorn", "--config=python:scorelark.server.gunicorn_config", "--graceful-timeout=1"]
+    gunicorn = [*python, "gunicorn", "--config=python:scorelark.server.gunicorn_config"]
+    gunicorn += ["--graceful-timeout=1", "--timeout=0"]
+    wsgi_app = "dev.server:load_seeded_app()" if layout.should_seed else "dev.server:app"
     worker = [*python, "celery", "--quiet", "--app=dev.server:celery", "worker", "--without-mingle", "--without-gossip"]
     return {
         "migrate": [*python, "alembic", "upgrade", "head"],
         "redis": [*redis, "--bind", "127.0.0.1", "--port", str(layout.redis_port)],
-        "api": [*gunicorn, f"--bind={layout.api_host}:{layout.api_port}", "dev.server:app"],
+        "api": [*gunicorn, f"--bind={layout.api_host}:{layout.api_port}", wsgi_app],
         "transcriptions": [
             *low_priority,
             *worker,

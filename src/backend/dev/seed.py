@@ -1,4 +1,4 @@
-"""`python -m dev.seed` creates the accounts of logins.json, and queues the pro songbook for the worker."""
+"""The accounts of logins.json, and a pro songbook that the worker transcribes in the background."""
 
 from pathlib import Path
 from uuid import UUID
@@ -6,11 +6,8 @@ from uuid import UUID
 import sqlalchemy as sa
 from pydantic import TypeAdapter
 
-from dev.app import create_dev_app
 from dev.clips.tunes import Tune, load_tunes
 from dev.fake_receipts import build_fake_receipt
-from dev.processes import StackLayout
-from dev.settings import build_dev_settings
 from scorelark.domain.instruments import Mode
 from scorelark.server.accounts.models import Plan, User
 from scorelark.server.accounts.schemas import SignUpRequest
@@ -65,8 +62,3 @@ def submit_tune(user_id: UUID, tune: Tune, mode: Mode) -> None:
         auto_detect=False,
     )
     create_transcription(user_id, request)
-
-
-if __name__ == "__main__":
-    with create_dev_app(build_dev_settings(StackLayout())).app_context():
-        seed_accounts()
