@@ -1,6 +1,6 @@
 import { expect, test as baseTest, type Page } from '@playwright/test'
 import { createAccount } from '../support/accounts'
-import { getButton, getHeading, openScore, submitLogin, waitForNotation } from './helpers'
+import { getButton, getHeading, openScore, signIn, submitLogin, waitForNotation } from './helpers'
 
 const test = baseTest.extend<{ visitorPage: Page }>({
   async visitorPage({ browser }, use) {
@@ -35,6 +35,21 @@ test('the link of a demo opens after any user signs in', async ({ page, visitorP
 
   await waitForNotation(visitorPage)
   await expect(visitorPage.getByText('Demo – first 30 s')).toBeVisible()
+})
+
+test('a link also opens for a visitor whose own session has expired', async ({
+  page,
+  visitorPage,
+}) => {
+  const url = await createViewLink(page, 'pro')
+  const visitor = await createAccount('free')
+  await signIn(visitorPage, visitor)
+  await visitor.api.delete('/account')
+
+  await visitorPage.goto(url)
+
+  await waitForNotation(visitorPage)
+  await expect(visitorPage.getByRole('link', { name: 'Try Scorelark' })).toBeVisible()
 })
 
 test('a revoked link says that it no longer works', async ({ page }) => {

@@ -15,6 +15,10 @@ function submitPianoClip(account: TestAccount, title: string) {
   })
 }
 
+function blockSocket(page: Page) {
+  return page.routeWebSocket(/socket\.io/, (socket) => socket.close())
+}
+
 async function openSongbook(page: Page, titles: string[]) {
   const account = await createAccount('pro')
   for (const title of titles) await submitPianoClip(account, title)
@@ -31,6 +35,21 @@ test('a search ignores case and accents', async ({ page }) => {
   await expect(getSongbookTitles(page)).toHaveText(['Für Elise'])
 })
 
+test('Show more appends the next page', async ({ page }) => {
+  // An event would restart the list's request.
+  await blockSocket(page)
+  await openSongbook(page, ['Minuet', 'Waltz'])
+  await page.route('/transcriptions', (route) =>
+    route.continue({ url: `${route.request().url()}?limit=1` })
+  )
+  await page.reload()
+  await expect(getSongbookTitles(page)).toHaveText(['Waltz'])
+
+  await getButton(page, 'Show more').click()
+
+  await expect(getSongbookTitles(page)).toHaveText(['Waltz', 'Minuet'])
+})
+
 test('the status filter follows a job that fails while it is selected', async ({ page }) => {
   const account = await openSongbook(page, ['Waltz'])
   await selectRadio(page, 'Failed')
@@ -43,7 +62,7 @@ test('the status filter follows a job that fails while it is selected', async ({
 })
 
 test('without a socket, polling updates the badge', async ({ page }) => {
-  await page.routeWebSocket(/socket\.io/, (socket) => socket.close())
+  await blockSocket(page)
   // Reports the job as queued once, however fast the worker is.
   await page.route(
     '/transcriptions',

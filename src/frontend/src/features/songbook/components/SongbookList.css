@@ -105,7 +105,7 @@
 
   .songbook-row .songbook-row__details {
     display: flex;
-    grid-area: details;
+    grid-area: details / details / details / menu;
     margin-top: 2px;
     font: var(--font-caption);
 
