@@ -12,12 +12,17 @@ from scorelark.analysis.inference import FloatArray, map_windows
 
 BLOCK_FRAMES = 128
 """Frames per transform call. It bounds the memory and keeps a block in the processor's cache."""
+LEVEL_BLOCK_SIZE = 4096
+REST_POWER_RATIO = 0.01
 SILENCE_DEVIATION = 1e-6
 
 
 def normalize_level(samples: FloatArray) -> FloatArray:
-    """Remove the DC offset and scale `samples` to a standard deviation of 1."""
-    return np.asarray((samples - samples.mean()) / max(float(samples.std()), SILENCE_DEVIATION), np.float32)
+    """Remove the DC offset and scale `samples` to a standard deviation of 1, not counting long rests."""
+    centered = samples - samples.mean()
+    powers = np.add.reduceat(np.square(centered), np.arange(0, len(samples), LEVEL_BLOCK_SIZE)) / LEVEL_BLOCK_SIZE
+    deviation = np.sqrt(powers[powers >= REST_POWER_RATIO * powers.mean()].mean())
+    return np.asarray(centered / max(float(deviation), SILENCE_DEVIATION), np.float32)
 
 
 def slice_frames(samples: FloatArray, fft_size: int, hop_size: int) -> FloatArray:

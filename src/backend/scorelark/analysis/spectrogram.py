@@ -49,12 +49,12 @@ def compute_magnitudes(samples: FloatArray, tuning_semitones: float = 0) -> Floa
 
 
 def compress_magnitudes(magnitudes: FloatArray) -> FloatArray:
-    return np.log1p(COMPRESSION_GAIN * magnitudes) / np.float32(COMPRESSION_DIVISOR)
+    return np.asarray(np.log1p(COMPRESSION_GAIN * magnitudes) / COMPRESSION_DIVISOR, np.float32)
 
 
 def expand_magnitudes(log_magnitudes: FloatArray) -> FloatArray:
     """Invert `compress_magnitudes`."""
-    return np.expm1(COMPRESSION_DIVISOR * log_magnitudes) / np.float32(COMPRESSION_GAIN)
+    return np.asarray(np.expm1(COMPRESSION_DIVISOR * log_magnitudes) / COMPRESSION_GAIN, np.float32)
 
 
 @lru_cache(maxsize=1)

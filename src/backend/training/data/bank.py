@@ -135,7 +135,7 @@ class Bank:
 
     def read_audio(self, span: Span) -> FloatArray:
         """Return mono samples at `RENDER_SAMPLE_RATE`, with a peak of 1."""
-        return np.multiply(self._audio[slice(*span)], 1 / FULL_SCALE, dtype=np.float32)
+        return np.asarray(self._audio[slice(*span)] * np.float32(1 / FULL_SCALE), np.float32)
 
     def get_score_notes(self, piece: Piece) -> NDArray[np.void]:
         """Return rows of `SCORE_NOTE_DTYPE`, sorted by start."""

@@ -24,10 +24,18 @@ from training.rendering.renderer import Renderer
 from training.rendering.scenarios import Scenario, arrange_scenario
 from training.targets import mark_onset
 
-BACKING_SCENARIO_WEIGHTS = {Scenario.BAND: 14, Scenario.GUITAR: 2, Scenario.ACCOMPANIED: 2, Scenario.PIANO: 1}
+BACKING_SCENARIO_WEIGHTS = {
+    Scenario.BAND: 14,
+    Scenario.GUITAR: 3,
+    Scenario.ACCOMPANIED: 1.5,
+    Scenario.PIANO: 1,
+    Scenario.SINGING: 1,
+    Scenario.CHAMBER: 0.5,
+}
 REAL_PHRASE_PROBABILITY = 0.25
 MEDIAN_BACKING_GAIN = 2
-DRUMLESS_PROBABILITY = 0.1
+DRUMLESS_BAND_PROBABILITY = 0.05
+DRUMLESS_OTHER_PROBABILITY = 0.4
 UNACCOMPANIED_PROBABILITY = 0.17
 CLIP_SEC = 7
 FRAME_COUNT = 320
@@ -81,7 +89,7 @@ def render_backing(rng: Rng, renderer: Renderer) -> Backing:
 
 
 def render_drum_clip(rng: Rng, renderer: Renderer, backing: Backing) -> RenderedClip:
-    if rng.random() < DRUMLESS_PROBABILITY:
+    if rng.random() < (DRUMLESS_OTHER_PROBABILITY if backing.drum_notes is None else DRUMLESS_BAND_PROBABILITY):
         return mix_parts(rng, renderer.bank, [backing.part])
     drum_part = generate_drum_part(rng, renderer.bank, backing.grid, backing.drum_notes if rng.random() < 0.2 else None)
     parts = renderer.render_dry_parts(rng, CLIP_SEC, [drum_part])

@@ -4,7 +4,6 @@ from pathlib import Path
 from typing import Any
 
 import click
-import torch
 from torch import Tensor
 from torch.nn import functional
 
@@ -22,13 +21,12 @@ CLASS_WEIGHTS = {
     DrumClass.RIDE: 2,
     DrumClass.CRASH: 4,
 }
-POSITIVE_WEIGHT = 1.5
 
 
 def compute_losses(model: DrumNetwork, batch: DrumBatch) -> dict[str, Tensor]:
-    losses = functional.binary_cross_entropy_with_logits(
-        model(batch.features), batch.onsets, pos_weight=torch.tensor(POSITIVE_WEIGHT), reduction="none"
-    ).mean((0, 1))
+    losses = functional.binary_cross_entropy_with_logits(model(batch.features), batch.onsets, reduction="none").mean(
+        (0, 1)
+    )
     return {drum_class.name.lower(): weight * losses[drum_class] for drum_class, weight in CLASS_WEIGHTS.items()}
 
 

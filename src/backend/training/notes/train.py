@@ -9,13 +9,13 @@ import torch
 from torch import Tensor
 from torch.nn import functional
 
+from scorelark.analysis.notes.activations import MIN_CANDIDATE_COUNT, MIN_CANDIDATE_PROBABILITY
 from training.loop import TrainingSettings, add_training_options, train_network
 from training.notes.examples import NoteBatch, generate_batches
 from training.notes.model import CANDIDATE_POOLED_FRAMES, NoteModel
 from training.prefetching import prefetch_batches
 
-MIN_CANDIDATE_PROBABILITY = 0.1
-CANDIDATE_COUNT_RANGE = (8, 52)
+MAX_CANDIDATE_COUNT = 52
 LOSS_WEIGHTS = {"candidates": 0.1, "onsets": 0.8, "sounding": 0.14, "key_down": 0.14, "pedal": 0.15}
 TYPICAL_POLYPHONY = 4
 
@@ -46,7 +46,7 @@ def select_candidates(candidate_logits: Tensor) -> Tensor:
     """
     probabilities = candidate_logits.amax(1).sigmoid()
     mean_count = (probabilities >= MIN_CANDIDATE_PROBABILITY).sum() / len(probabilities)
-    return probabilities.topk(int(mean_count.ceil().clamp(*CANDIDATE_COUNT_RANGE))).indices
+    return probabilities.topk(int(mean_count.ceil().clamp(MIN_CANDIDATE_COUNT, MAX_CANDIDATE_COUNT))).indices
 
 
 def compute_frame_loss(logits: Tensor, targets: Tensor, example_weights: Tensor) -> Tensor:

@@ -3,9 +3,11 @@
 from dataclasses import dataclass
 
 import numpy as np
+from scipy import signal
 
 from scorelark.analysis.inference import FloatArray
 from training.data.bank import RENDER_SAMPLE_RATE, Bank, DrumKey, Patch, Sample
+from training.rendering.artifacts import generate_thump
 from training.rendering.parts import Notes, Part, RenderedPart
 from training.rendering.playback import add_at, interpolate_samples
 from training.rendering.randomness import Rng, choose_item, draw_log_uniform
@@ -27,8 +29,13 @@ LEVELS_DB = {
     DrumKey.HAND_PERCUSSION: -15,
 }
 HI_HAT_KEYS = (DrumKey.CLOSED_HI_HAT, DrumKey.PEDAL_HI_HAT, DrumKey.OPEN_HI_HAT)
+RINGING_KEYS = (DrumKey.OPEN_HI_HAT, DrumKey.CRASH, DrumKey.RIDE, DrumKey.RIDE_BELL)
+LOW_DRUM_KEYS = (DrumKey.KICK, DrumKey.LOW_TOM, DrumKey.MID_TOM, DrumKey.HIGH_TOM)
 SUBSTITUTION_PROBABILITY = 0.35
+SYMPATHETIC_NOISE_PROBABILITY = 0.5
+GATED_REVERB_PROBABILITY = 0.2
 MAX_LAYER_COUNT = 3
+LOUDNESS_SIZE = RENDER_SAMPLE_RATE // 10
 CHOKE_GAINS = np.geomspace(1, 0.01, RENDER_SAMPLE_RATE // 16, dtype=np.float32)
 
 
@@ -44,7 +51,7 @@ def render_drum_part(rng: Rng, bank: Bank, part: Part, sample_count: int) -> Ren
     library = choose_item(rng, patches).library
     cymbal_gain_db = rng.normal(0, 3)
     for drum in map(DrumKey, np.unique(part.notes["pitch"])):
-        is_cymbal = drum in (*HI_HAT_KEYS, DrumKey.CRASH, DrumKey.RIDE, DrumKey.RIDE_BELL)
+        is_cymbal = drum in (*HI_HAT_KEYS, *RINGING_KEYS)
         level_db = LEVELS_DB[drum] + rng.normal(0, 3) + is_cymbal * cymbal_gain_db
         layers = build_layers(rng, bank, choose_drum_patch(rng, patches, library, drum), level_db)
         add_hits(rng, output, part.notes, drum, layers)
@@ -61,21 +68,47 @@ def choose_drum_patch(rng: Rng, patches: list[Patch], library: str, drum: DrumKe
 
 
 def build_layers(rng: Rng, bank: Bank, patch: Patch, level_db: float) -> list[Layer]:
-    rate = 2 ** (rng.normal(0, 1.6) / 12)
-    is_ringing = patch.samples[0].pitch in (DrumKey.OPEN_HI_HAT, DrumKey.CRASH, DrumKey.RIDE, DrumKey.RIDE_BELL)
-    damping_per_sample = draw_log_uniform(rng, 0.05, 1.5 if is_ringing else 15) / RENDER_SAMPLE_RATE
-    comb_delay, comb_gain = int(draw_log_uniform(rng, 1, 100)), rng.uniform(-0.6, 0.6)
+    drum = DrumKey(int(patch.samples[0].pitch))
+    rate = 2 ** (rng.normal(0, 1.8) / 12)
+    damping_per_sample = draw_log_uniform(rng, 0.05, 1.5 if drum in RINGING_KEYS else 15) / RENDER_SAMPLE_RATE
+    response = generate_drum_response(rng, drum)
+    sympathetic_noise = generate_sympathetic_noise(rng, drum) * (rng.random() < SYMPATHETIC_NOISE_PROBABILITY)
 
     def build_layer(sample: Sample) -> Layer:
         source = bank.read_audio(sample.span)
-        positions = np.arange(
-            0, min(len(source), 1.3 * sample.audible_sec * RENDER_SAMPLE_RATE + 800), rate, np.float32
-        )
+        audible_size = min(len(source), (1.2 * sample.audible_sec + 0.025) * RENDER_SAMPLE_RATE)
+        positions = np.arange(0, audible_size, rate, dtype=np.float32)
         samples = interpolate_samples(source, positions) * np.exp(-damping_per_sample * positions)
-        samples[comb_delay:] += comb_gain * samples[:-comb_delay]
-        return Layer(sample.dynamic, samples * np.float32(sample.gain * 10 ** (level_db / 20)))
+        samples = np.asarray(signal.convolve(samples, response), np.float32)
+        samples /= np.sqrt(np.square(samples[:LOUDNESS_SIZE]).sum() / LOUDNESS_SIZE)
+        add_at(samples, sympathetic_noise, 0.004)
+        return Layer(sample.dynamic, samples * np.float32(10 ** (level_db / 20)))
 
     return [build_layer(patch.samples[index]) for index in rng.permutation(len(patch.samples))[:MAX_LAYER_COUNT]]
+
+
+def generate_drum_response(rng: Rng, drum: DrumKey) -> FloatArray:
+    """Return the impulse response of a drum's own channel: a treble boost or cut, or a gated reverb on a snare."""
+    if drum in (DrumKey.SNARE, DrumKey.CLAP) and rng.random() < GATED_REVERB_PROBABILITY:
+        tail = generate_noise_burst(rng, rng.uniform(0.12, 0.6), rng.uniform(0.08, 0.4))
+        return np.append(np.float32(1), rng.uniform(0.3, 1.3) * tail)
+    boost = draw_log_uniform(rng, 0.5, 12 if drum is DrumKey.KICK else 2.5) - 1
+    return np.array([1 + boost, *[0] * int(rng.integers(3)), -boost], np.float32)
+
+
+def generate_sympathetic_noise(rng: Rng, drum: DrumKey) -> FloatArray:
+    """Return the buzz of the snare after a low drum, or the thump of a stand or pedal after any other."""
+    if drum not in LOW_DRUM_KEYS:
+        return generate_thump(rng) * draw_log_uniform(rng, 0.1, 0.9)
+    buzz = np.convolve(generate_noise_burst(rng, 0.3, rng.uniform(0.03, 0.09)), np.ones(rng.integers(1, 6), np.float32))
+    return np.asarray(buzz * draw_log_uniform(rng, 0.3, 5), np.float32)
+
+
+def generate_noise_burst(rng: Rng, duration_sec: float, time_constant_sec: float) -> FloatArray:
+    """Return decaying white noise with an energy of 1."""
+    times_sec = np.arange(int(duration_sec * RENDER_SAMPLE_RATE), dtype=np.float32) / RENDER_SAMPLE_RATE
+    burst = rng.standard_normal(len(times_sec), np.float32) * np.exp(-times_sec / time_constant_sec)
+    return np.asarray(burst / np.linalg.norm(burst), np.float32)
 
 
 def add_hits(rng: Rng, output: FloatArray, notes: Notes, drum: DrumKey, layers: list[Layer]) -> None:

@@ -10,7 +10,10 @@ from training.rendering.randomness import Rng, choose_item, choose_key
 STEPS_PER_BEAT = 4
 STEPS_PER_MEASURE = BEATS_PER_MEASURE * STEPS_PER_BEAT
 HIT_SEC = 0.1
-MIN_VELOCITY = 16
+MIN_VELOCITY = 26
+MIN_MASKED_VELOCITY = 52
+ACCENT_VELOCITY = 100
+MAX_BALANCE_GAIN = 1.8
 TOMS = (DrumKey.HIGH_TOM, DrumKey.MID_TOM, DrumKey.LOW_TOM)
 STRUCK_HI_HATS = (DrumKey.CLOSED_HI_HAT, DrumKey.OPEN_HI_HAT)
 TIMEKEEPING_CYMBALS = (*STRUCK_HI_HATS, DrumKey.RIDE, DrumKey.RIDE_BELL)
@@ -20,7 +23,7 @@ TIMEKEEPER_WEIGHTS = {
     DrumKey.RIDE: 4,
     DrumKey.RIDE_BELL: 0.5,
     DrumKey.LOW_TOM: 1,
-    DrumKey.HAND_PERCUSSION: 1,
+    DrumKey.HAND_PERCUSSION: 2,
 }
 TIMEKEEPING_STEPS = (range(0, 16, 2), range(16), range(0, 16, 4), range(2, 16, 4), (0, 4, 6, 8, 12, 14))
 TIMEKEEPING_STEP_WEIGHTS = (8, 2, 3, 1, 3)
@@ -38,6 +41,7 @@ def generate_drum_part(rng: Rng, bank: Bank, grid: Grid, written_notes: Notes | 
         notes = choose_recorded_groove(rng, bank, grid)
     else:
         notes = repeat_measure(rng, generate_measure(rng), grid)
+    balance_velocities(notes)
     if rng.random() < 0.12:
         notes["pitch"][np.isin(notes["pitch"], STRUCK_HI_HATS)] = DrumKey.RIDE
     fill_probability, crash_probability = choose_item(rng, ((0, 0), (0, 0), (0.15, 0.3), (0.5, 0.5)))
@@ -46,15 +50,29 @@ def generate_drum_part(rng: Rng, bank: Bank, grid: Grid, written_notes: Notes | 
             notes = add_fill(rng, notes, grid, downbeat)
         if rng.random() < crash_probability + 0.3 * has_fill:
             notes = add_crash(rng, notes, grid, downbeat)
-    if rng.random() < 0.1:
+    if rng.random() < 0.18:
         steps = choose_item(rng, (*TIMEKEEPING_STEPS, BACKBEAT_STEPS))
-        hits = [(step / STEPS_PER_BEAT, DrumKey.HAND_PERCUSSION, rng.uniform(60, 100)) for step in steps]
+        hits = [(step / STEPS_PER_BEAT, DrumKey.HAND_PERCUSSION, rng.uniform(70, 127)) for step in steps]
         notes = np.concatenate([notes, repeat_measure(rng, hits, grid)])
     if rng.random() < 0.08:
         notes = notes[np.isin(notes["pitch"], [drum for drum in DrumKey if rng.random() < 0.5])]
     notes["start_sec"] += rng.normal(0, rng.uniform(0, 0.008), len(notes))
     notes["end_sec"] = notes["sound_end_sec"] = notes["start_sec"] + HIT_SEC
-    return Part("drums", sort_notes(notes[notes["velocity"] >= MIN_VELOCITY]), has_expression=True)
+    return Part("drums", sort_notes(remove_masked_strokes(notes)), has_expression=True)
+
+
+def balance_velocities(notes: Notes) -> None:
+    """Raise a drum that is soft throughout, as a mix does, in place. Its ghost strokes stay softer than its accents."""
+    for key in np.unique(notes["pitch"]):
+        is_drum = notes["pitch"] == key
+        notes["velocity"][is_drum] *= np.clip(ACCENT_VELOCITY / notes["velocity"][is_drum].max(), 1, MAX_BALANCE_GAIN)
+
+
+def remove_masked_strokes(notes: Notes) -> Notes:
+    """Remove the faintest strokes, and soft ones under a loud drum, whose labels would teach a network to guess."""
+    is_loud_drum = np.isin(notes["pitch"], (DrumKey.KICK, DrumKey.SNARE, *TOMS)) & (notes["velocity"] > 80)
+    is_masked = (np.abs(notes["start_sec"][:, None] - notes["start_sec"][is_loud_drum]) < 0.04).any(axis=1)
+    return np.compress(notes["velocity"] >= np.where(is_masked, MIN_MASKED_VELOCITY, MIN_VELOCITY), notes)
 
 
 def choose_recorded_groove(rng: Rng, bank: Bank, grid: Grid) -> Notes:
@@ -77,6 +95,8 @@ def generate_measure(rng: Rng) -> list[Hit]:
         is_open = timekeeper is DrumKey.CLOSED_HI_HAT and step in open_steps
         velocity = off_beat_velocity if step % STEPS_PER_BEAT and not is_open else 100
         hits.append((step, DrumKey.OPEN_HI_HAT if is_open else timekeeper, velocity))
+    if rng.random() < 0.3:  # The timekeeping hand also plays the backbeat.
+        hits = [hit for hit in hits if hit[0] not in BACKBEAT_STEPS]
     if timekeeper not in STRUCK_HI_HATS and rng.random() < 0.5:
         hits += [(step, DrumKey.PEDAL_HI_HAT, 90) for step in BACKBEAT_STEPS]
     extra_kick_steps = rng.choice([2, 3, 6, 7, 10, 10, 11, 14, 15], rng.integers(4)).tolist()

@@ -9,10 +9,11 @@ from scipy import fft, signal
 from scorelark.analysis.inference import FloatArray
 from training.data.bank import RENDER_SAMPLE_RATE
 from training.rendering.playback import CONTROL_HOP_SEC, CONTROL_HOP_SIZE, interpolate_samples, upsample_curve
-from training.rendering.randomness import Curve, Rng, draw_log_uniform, generate_curve
+from training.rendering.randomness import Curve, Rng, choose_item, draw_log_uniform, generate_curve
 
 EQUALIZER_FREQUENCIES_HZ = np.geomspace(20, RENDER_SAMPLE_RATE / 2, 768)
-ROOM_SEC = 1.2
+ROOM_SEC = 1.5
+BANDWIDTHS_HZ = (4000, 5500, 8000, 11_000, 15_000)
 DISTORTION_PROBABILITIES = {"electric_guitar": 0.5, "bass_guitar": 0.2, "organ": 0.15, "electric_piano": 0.1}
 CHORUS_PROBABILITIES = {
     "electric_guitar": 0.12,
@@ -82,7 +83,8 @@ def count_band_bins(fft_size: int) -> NDArray[np.intp]:
 def generate_equalizer(rng: Rng, deviation_db: float) -> Curve:
     """Return a gain for each of `EQUALIZER_FREQUENCIES_HZ`."""
     size = len(EQUALIZER_FREQUENCIES_HZ)
-    return 10 ** (deviation_db * (generate_curve(rng, size, 6) + 0.6 * generate_curve(rng, size, 28)) / 20)
+    resonances = 0.8 * rng.random() * generate_curve(rng, size, 160)
+    return 10 ** (deviation_db * (generate_curve(rng, size, 6) + 0.5 * generate_curve(rng, size, 28) + resonances) / 20)
 
 
 def generate_microphone(rng: Rng) -> Curve:
@@ -93,14 +95,14 @@ def generate_microphone(rng: Rng) -> Curve:
     if rng.random() < 0.2:
         gains /= np.sqrt(1 + (EQUALIZER_FREQUENCIES_HZ / draw_log_uniform(rng, 1500, 8000)) ** 2)
     if rng.random() < 0.2:
-        gains[rng.uniform(3500, 15_500) < EQUALIZER_FREQUENCIES_HZ] = 1e-3
+        gains[choose_item(rng, BANDWIDTHS_HZ) * rng.uniform(0.9, 1) < EQUALIZER_FREQUENCIES_HZ] = 1e-3
     return gains
 
 
 def generate_room_response(rng: Rng) -> FloatArray:
     """Return early reflections and a tail whose treble decays first, with unit gain in the low and middle range."""
     times_sec = np.arange(int(ROOM_SEC * RENDER_SAMPLE_RATE), dtype=np.float32) / RENDER_SAMPLE_RATE
-    decay = np.exp(-6.9 * times_sec / draw_log_uniform(rng, 0.2, 2.2))
+    decay = np.exp(-6.9 * times_sec / draw_log_uniform(rng, 0.25, 3))
     noise = rng.standard_normal(len(times_sec), np.float32)
     low_noise = np.convolve(noise, np.full(5, 0.2, np.float32), "same")
     response = (low_noise + (noise - low_noise) * decay) * decay / np.linalg.norm(decay)

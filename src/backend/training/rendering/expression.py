@@ -9,7 +9,7 @@ from training.rendering.randomness import Rng, draw_log_uniform, generate_curve
 RINGING_INSTRUMENTS = frozenset({"harp", "vibraphone", "electric_piano", "acoustic_guitar", "electric_guitar"})
 DURATION_RANGE_SEC = (0.07, 5)
 VELOCITY_RANGE = (22, 127)
-PEDAL_PROBABILITY = 0.7
+PEDAL_PROBABILITY = 0.58
 MIN_KEY_DOWN_SEC = 0.045
 
 
@@ -33,7 +33,7 @@ def add_expression(rng: Rng, part: Part) -> Part:
     notes["start_sec"] += rng.normal(0, rng.uniform(0.002, 0.022 if is_monophonic else 0.012), len(notes))
     notes["end_sec"] = notes["start_sec"] + durations_sec.clip(*DURATION_RANGE_SEC)
     vary_velocities(rng, notes, rng.uniform(60, 100))
-    return Part(part.instrument, remove_overlaps(notes, is_monophonic, rng.uniform(0.01, 0.06)), has_expression=True)
+    return Part(part.instrument, remove_overlaps(notes, is_monophonic, rng.uniform(0.02, 0.07)), has_expression=True)
 
 
 def roll_chords(rng: Rng, notes: Notes, interval_sec: float) -> None:
@@ -59,14 +59,15 @@ def perform_on_piano(rng: Rng, notes: Notes) -> Part:
     if rng.random() < 0.1:
         roll_chords(rng, notes, rng.uniform(0.01, 0.05))
     notes["start_sec"] += rng.normal(0, rng.uniform(0.003, 0.014), len(notes)) - rng.uniform(0, 0.025) * is_melody
-    is_staccato = generate_curve(rng, len(notes), 6) + rng.normal(0, 0.4, len(notes)) > rng.normal(0.8, 0.9)
-    is_staccato &= written_durations_sec < rng.uniform(0.3, 0.8)
-    legato_durations_sec = written_durations_sec * rng.uniform(0.8, 1.02) + rng.normal(0.015, 0.02, len(notes))
-    staccato_durations_sec = np.minimum(written_durations_sec, 0.075 * rng.lognormal(0, 0.35, len(notes)))
+    is_staccato = generate_curve(rng, len(notes), 6) + rng.normal(0, 0.4, len(notes)) > rng.normal(0.5, 0.9)
+    is_staccato &= written_durations_sec < rng.uniform(0.4, 1)
+    legato_durations_sec = written_durations_sec * rng.uniform(0.82, 1.05) + rng.normal(0.005, 0.02, len(notes))
+    staccato_durations_sec = np.minimum(0.7 * written_durations_sec, 0.07 * rng.lognormal(0, 0.35, len(notes)))
     durations_sec = np.where(is_staccato, staccato_durations_sec, legato_durations_sec)
     notes["end_sec"] = notes["start_sec"] + durations_sec.clip(MIN_KEY_DOWN_SEC)
     notes = remove_overlaps(sort_notes(notes), False, rng.uniform(0.06, 0.16))
     pedal_intervals_sec = generate_pedal_intervals(rng, notes) if rng.random() < PEDAL_PROBABILITY else ()
+    release_keys_early(rng, notes, pedal_intervals_sec)
     return Part("piano", apply_pedal(notes, pedal_intervals_sec), True, pedal_intervals_sec)
 
 
@@ -92,6 +93,16 @@ def generate_pedal_intervals(rng: Rng, notes: Notes) -> Intervals:
             intervals_sec.append((down_sec, up_sec))
         change_sec = float(next_sec)
     return tuple(intervals_sec)
+
+
+def release_keys_early(rng: Rng, notes: Notes, pedal_intervals_sec: Intervals) -> None:
+    """Shorten the notes that the pedal holds anyway, in place."""
+    held_fractions = (rng.uniform(0.35, 1.2) * rng.lognormal(0, 0.2, len(notes))).clip(max=1)
+    durations_sec = (held_fractions * (notes["end_sec"] - notes["start_sec"])).clip(2 * MIN_KEY_DOWN_SEC)
+    for down_sec, up_sec in pedal_intervals_sec:
+        ends_sec = np.maximum(notes["start_sec"] + durations_sec, down_sec)
+        is_shortened = ends_sec < np.minimum(notes["end_sec"], up_sec)
+        notes["end_sec"][is_shortened] = notes["sound_end_sec"][is_shortened] = ends_sec[is_shortened]
 
 
 def apply_pedal(notes: Notes, pedal_intervals_sec: Intervals) -> Notes:

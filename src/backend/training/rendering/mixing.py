@@ -56,7 +56,7 @@ def apply_acoustics(rng: Rng, parts: Sequence[RenderedPart]) -> FloatArray:
     fft_size = fft.next_fast_len(sample_count + int(ROOM_SEC * RENDER_SAMPLE_RATE), real=True)
     room = fft.rfft(generate_room_response(rng), fft_size)
     has_drums = any(part.instrument == "drums" for part in parts)
-    room_gain = draw_log_uniform(rng, 0.08, 0.6 if has_drums else 1.2) * (rng.random() < ROOM_PROBABILITY)
+    room_gain = draw_log_uniform(rng, *((0.08, 0.5) if has_drums else (0.12, 1.5))) * (rng.random() < ROOM_PROBABILITY)
     microphone = generate_microphone(rng)
     stems = []
     for part in parts:

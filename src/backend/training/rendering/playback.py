@@ -21,7 +21,7 @@ def upsample_curve(curve: Curve) -> FloatArray:
 def compute_positions(semitones: Curve) -> Curve:
     """Return the source position, in samples, at each control point of a transposition curve."""
     steps = CONTROL_HOP_SIZE * np.exp2(semitones / 12)
-    return np.cumsum(steps) - steps
+    return np.asarray(np.cumsum(steps) - steps)
 
 
 def interpolate_samples(source: FloatArray, positions: FloatArray) -> FloatArray:

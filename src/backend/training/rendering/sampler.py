@@ -5,8 +5,11 @@ from dataclasses import dataclass
 import numpy as np
 
 from scorelark.analysis.inference import FloatArray
+from scorelark.analysis.spectrogram import A4_PITCH
+from scorelark.analysis.tuning import A4_HZ
 from scorelark.domain.instruments import INSTRUMENTS, Family
 from training.data.bank import RENDER_SAMPLE_RATE, Bank, Patch, Sample
+from training.rendering.artifacts import add_consonant, add_mechanical_noises
 from training.rendering.parts import Notes, Part, RenderedPart
 from training.rendering.playback import (
     CONTROL_HOP_SEC,
@@ -20,11 +23,13 @@ from training.rendering.randomness import Curve, Rng, choose_item, draw_log_unif
 
 MIN_LABELLED_SEC = 0.04
 """A shorter note, such as a muted strum, sounds as a click and gets no label."""
-MAX_LEAD_SEC = 0.05
+MAX_LEAD_SEC = 0.036
 """The most by which a slow attack begins before its label, which marks where the note becomes audible."""
-LEGATO_LEAD_SEC = 0.025
+LEGATO_LEAD_SEC = 0.022
 MAX_LEGATO_GAP_SEC = 0.02
+PLUCK_LEAD_SEC = 0.007
 RELEASE_TIME_CONSTANTS = 5
+MECHANICAL_NOISE_PROBABILITY = 0.6
 LOWEST_UNDAMPED_PIANO_PITCH = 90
 
 
@@ -56,8 +61,9 @@ class Articulation:
     pitch: int
     velocity: float
     is_legato: bool
-    glide_in_semitones: float
-    glide_out_semitones: float
+    glide_in_semitones: float = 0
+    glide_out_semitones: float = 0
+    has_ornament: bool = False
 
 
 def choose_patch(rng: Rng, bank: Bank, part: Part) -> Patch:
@@ -86,8 +92,10 @@ class Sampler:
         self.vibrato_semitones = self.technique.max_vibrato_semitones * max(0, rng.uniform(-0.3, 1))
         self.release_sec = draw_log_uniform(rng, 0.008, 0.05)
         self.formant_shift_semitones = rng.normal(0, 1.3)
-        self.comb_gain = rng.uniform(0, 0.7 if instrument.is_tab_capable else 0.35)
+        self.comb_gain = rng.uniform(0.1, 0.75)
         self.damping_per_sec = draw_log_uniform(rng, 0.02, 4) if instrument.is_tab_capable else 0
+        self.open_pitches = instrument.tuning
+        self.ornament_probability = max(0, rng.uniform(-0.15, 0.3)) * (instrument.is_tab_capable or self.is_voice)
         self.sample_pitches = np.array([sample.pitch for sample in patch.samples])
         self.sample_dynamics = np.array([sample.dynamic for sample in patch.samples])
 
@@ -100,9 +108,21 @@ class Sampler:
         for index, note in enumerate(self.connect_notes(notes)):
             audible_sec = self.add_note(output, note, self.choose_sample(note))
             notes["sound_end_sec"][index] = note.start_sec + audible_sec
+        if self.patch.is_decaying and self.rng.random() < MECHANICAL_NOISE_PROBABILITY:
+            add_mechanical_noises(self.rng, output, notes)
+        if self.open_pitches:
+            self.add_sympathetic_strings(output, notes)
         notes["end_sec"] = np.minimum(notes["end_sec"], notes["sound_end_sec"])
         is_labelled = notes["sound_end_sec"] > np.maximum(0, notes["start_sec"] + MIN_LABELLED_SEC)
         return RenderedPart(part.instrument, notes[is_labelled], output, part.pedal_intervals_sec)
+
+    def add_sympathetic_strings(self, output: FloatArray, notes: Notes) -> None:
+        """Let an open string ring faintly, without a label, after some releases."""
+        for _, end_sec, _, _, velocity in notes[self.rng.random(len(notes)) < 0.06].tolist():
+            pitch, faint_velocity = choose_item(self.rng, self.open_pitches), velocity * self.rng.uniform(0.12, 0.28)
+            note = Articulation(end_sec, self.rng.uniform(0.05, 0.4), pitch, faint_velocity, is_legato=True)
+            if 0 < end_sec < len(output) / RENDER_SAMPLE_RATE:
+                self.add_note(output, note, self.choose_sample(note))
 
     def connect_notes(self, notes: Notes) -> list[Articulation]:
         rng, previous = self.rng, np.roll(notes, 1)
@@ -115,7 +135,9 @@ class Sampler:
         glides = intervals.clip(-7, 7) * (is_legato & (rng.random(len(notes)) < self.technique.glide_probability))
         durations_sec = notes["sound_end_sec"] - notes["start_sec"]
         columns = notes["start_sec"], durations_sec, notes["pitch"], notes["velocity"], is_legato, -glides
-        rows = zip(*(column.tolist() for column in (*columns, np.roll(glides, -1))), strict=True)
+        is_single = np.abs(notes["start_sec"] - previous["start_sec"]) > 0.1
+        has_ornament = is_single & np.roll(is_single, -1) & (rng.random(len(notes)) < self.ornament_probability)
+        rows = zip(*(column.tolist() for column in (*columns, np.roll(glides, -1), has_ornament)), strict=True)
         return [Articulation(*row) for row in rows]
 
     def choose_sample(self, note: Articulation) -> Sample:
@@ -131,8 +153,9 @@ class Sampler:
             skipped_sec = min(sample.attack_sec + self.rng.uniform(0.05, 0.3), sample.audible_sec / 3)
             fade_in_sec = lead_sec * self.rng.uniform(0.8, 2.6)
         else:
-            lead_sec = 0 if self.patch.is_decaying else min(sample.attack_sec + 0.01, MAX_LEAD_SEC)
-            skipped_sec = max(0, sample.attack_sec - max(lead_sec, 0.02))
+            pluck_lead_sec = PLUCK_LEAD_SEC if self.patch.instrument == "acoustic_guitar" else 0
+            lead_sec = pluck_lead_sec if self.patch.is_decaying else min(sample.attack_sec + 0.006, MAX_LEAD_SEC)
+            skipped_sec = max(0, sample.attack_sec - lead_sec - 0.02)
             fade_in_sec = lead_sec / 2 if skipped_sec else 0
         release_sec = self.get_release_sec(note)
         remaining_sec = len(output) / RENDER_SAMPLE_RATE - note.start_sec
@@ -144,8 +167,8 @@ class Sampler:
         if fade_in_sec:
             gains *= np.minimum((times_sec + lead_sec) / fade_in_sec, 1)
         source = self.read_source(sample, int(positions[-1]) + 2)
-        samples = self.vary_timbre(interpolate_samples(source, upsample_curve(positions)) * upsample_curve(gains))
-        add_at(output, samples, note.start_sec - lead_sec)
+        samples = interpolate_samples(source, upsample_curve(positions)) * upsample_curve(gains)
+        add_at(output, self.vary_timbre(samples, note.pitch), note.start_sec - lead_sec)
         if self.is_voice and not note.is_legato and self.rng.random() < 0.6:
             add_consonant(self.rng, output, note.start_sec - lead_sec)
         decay_sec = sample.audible_sec * 2 ** ((sample.pitch - note.pitch) / 12) if self.patch.is_decaying else np.inf
@@ -164,7 +187,7 @@ class Sampler:
             return self.release_sec
         if note.pitch >= LOWEST_UNDAMPED_PIANO_PITCH:
             return 0.2
-        return float((0.02 + self.release_sec) * 2 ** ((60 - note.pitch) / 36))
+        return float((0.015 + 1.7 * self.release_sec) * 2 ** ((60 - note.pitch) / 36))
 
     def build_pitch_curve(self, note: Articulation, times_sec: Curve) -> Curve:
         rng, intonation = self.rng, self.technique.intonation_semitones
@@ -187,7 +210,7 @@ class Sampler:
             glide_times_sec = times_sec + 0.012
             pitches += note.glide_in_semitones * (1 - np.tanh(glide_times_sec / glide_sec)) / 2
             pitches += note.glide_out_semitones * (1 + np.tanh((glide_times_sec - note.duration_sec) / glide_sec)) / 2
-        return pitches
+        return pitches + generate_ornament(rng, times_sec, note.duration_sec) if note.has_ornament else pitches
 
     def build_gain_curve(self, note: Articulation, times_sec: Curve, release_sec: float) -> Curve:
         rng = self.rng
@@ -195,21 +218,21 @@ class Sampler:
         log_gains = -(times_sec - release_start_sec).clip(0) / release_sec - self.damping_per_sec * times_sec
         if self.is_breathed_or_bowed:
             log_gains += 0.25 * generate_curve(rng, len(times_sec), 2 + int(2.5 * times_sec[-1]))
-            log_gains += 0.06 * generate_curve(rng, len(times_sec), 2 + int(14 * times_sec[-1]))
+            log_gains += rng.uniform(0.03, 0.2) * generate_curve(rng, len(times_sec), 2 + int(14 * times_sec[-1]))
         return np.asarray((note.velocity / 90) ** 1.8 * np.exp(log_gains + rng.normal(0, 0.12)))
 
-    def vary_timbre(self, samples: FloatArray) -> FloatArray:
+    def vary_timbre(self, samples: FloatArray, pitch: int) -> FloatArray:
         """Change the balance of the partials with a comb filter, as another plucking or microphone position does."""
-        delay = int(self.rng.integers(2, 60))
+        period = RENDER_SAMPLE_RATE / (A4_HZ * 2 ** ((pitch - A4_PITCH) / 12))
+        delay = max(1, round(self.rng.uniform(0.05, 0.5) * period))
         samples[delay:] += self.rng.uniform(-1, 1) * self.comb_gain * samples[:-delay]
         return samples
 
 
-def add_consonant(rng: Rng, output: FloatArray, end_sec: float) -> None:
-    """Replace the audio just before `end_sec` with a burst of coloured noise."""
-    stop = round(end_sec * RENDER_SAMPLE_RATE)
-    size = int(rng.uniform(0.02, 0.09) * RENDER_SAMPLE_RATE)
-    if size <= stop <= len(output):
-        noise = np.convolve(rng.normal(size=size), rng.normal(size=4), "same")
-        output[stop - size : stop] *= np.linspace(1, 0, size) ** 4
-        output[stop - size : stop] += rng.uniform(0, 0.2) * np.hanning(size) * noise
+def generate_ornament(rng: Rng, times_sec: Curve, duration_sec: float) -> Curve:
+    """Return the semitones of a slide into a note, a fall at its end or a small bend, which get no labels."""
+    slide = -rng.uniform(0.7, 2) * (1 - times_sec / min(rng.uniform(0.03, 0.08), duration_sec / 3)).clip(0, 1)
+    fall_sec = min(rng.uniform(0.04, 0.15), duration_sec / 3)
+    fall = -rng.uniform(0.7, 3) * ((times_sec - duration_sec) / fall_sec + 1).clip(0, 1.5)
+    bend = rng.uniform(0.3, 0.9) * (times_sec / duration_sec).clip(0, 1) ** 2
+    return np.asarray(choose_item(rng, (slide, fall, bend)))

@@ -9,7 +9,8 @@ from scorelark.domain.instruments import INSTRUMENTS, Family
 from training.data.bank import Bank
 from training.rendering.drumming import generate_drum_part
 from training.rendering.excerpts import Excerpt, choose_excerpt, create_grid
-from training.rendering.guitar import generate_accompaniment, generate_line
+from training.rendering.guitar import generate_accompaniment
+from training.rendering.lines import add_passagework, generate_line
 from training.rendering.parts import Notes, Part
 from training.rendering.randomness import Rng, choose_item, choose_key
 
@@ -54,6 +55,7 @@ BAND_CORPORA: Weights = {"band_arrangements": 1, "game": 1}
 CHAMBER_CORPORA: Weights = {"openscore_string_quartets": 2, "openscore_orchestra": 1}
 KEYBOARD_CORPORA: Weights = {"openscore_lieder": 6, "openscore_string_quartets": 3, **BAND_CORPORA}
 MELODY_CORPORA: Weights = {"lead_sheets": 1, "openscore_lieder": 1, "openscore_string_quartets": 1.5}
+PASSAGEWORK_PROBABILITY = 0.33
 MAX_KEYBOARD_TRACK_COUNT = 4
 MAX_BAND_TRACK_COUNT = 7
 MAX_MEAN_BASS_PITCH = 47
@@ -77,7 +79,10 @@ def arrange_solo(rng: Rng, bank: Bank, duration_sec: float, code: str) -> Excerp
         return Excerpt(grid, (generate_drum_part(rng, bank, grid),))
     if code == "piano" or code in KEYBOARDS:
         excerpt = choose_excerpt(rng, bank, KEYBOARD_CORPORA, duration_sec)
-        return Excerpt(excerpt.grid, (Part(code, reduce_for_keyboard(rng, get_pitched_parts(excerpt))),))
+        notes = reduce_for_keyboard(rng, get_pitched_parts(excerpt))
+        while code == "piano" and rng.random() < PASSAGEWORK_PROBABILITY:
+            notes = add_passagework(rng, notes, excerpt.grid)
+        return Excerpt(excerpt.grid, (Part(code, notes),))
     if rng.random() < (0.3 if instrument.is_tab_capable else 0.12):
         grid = create_grid(rng, duration_sec, 110)
         return Excerpt(grid, (generate_line(rng, code, grid),))
@@ -148,7 +153,7 @@ def reduce_for_keyboard(rng: Rng, parts: Sequence[Part]) -> Notes:
         moved_notes = notes[is_outer]
         moved_notes["pitch"] += 12 * direction
         if rng.random() < 0.25:
-            notes = np.concatenate([notes if rng.random() < 0.55 else notes[~is_outer], moved_notes])
+            notes = np.concatenate([notes if rng.random() < 0.35 else notes[~is_outer], moved_notes])
     return notes
 
 

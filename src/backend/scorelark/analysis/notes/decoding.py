@@ -15,7 +15,7 @@ from scorelark.analysis.spectrogram import (
 )
 from scorelark.domain.performance import PerformedNote
 
-MIN_CONFIDENCE = 0.4
+MIN_CONFIDENCE = 0.45
 PEAK_RADIUS_FRAMES = 2
 MIN_SOUNDING_PROBABILITY = 0.4
 MIN_DURATION_SEC = 0.05
