@@ -4,9 +4,17 @@ import type { ClipName } from '../support/clips'
 import { createReadyTranscription, getCurrentRevision } from '../support/transcriptions'
 import { signIn, waitForNotation } from './app'
 
+/** Given to the engine, so that the measures do not depend on its detection. */
+const CLIP_RHYTHMS: Record<ClipName, { timeSignature: string; tempoBpm?: number }> = {
+  amazing_grace: { timeSignature: '3/4' },
+  greensleeves: { timeSignature: '3/4' },
+  ode_to_joy: { timeSignature: '4/4', tempoBpm: 108 },
+  when_the_saints: { timeSignature: '4/4', tempoBpm: 126 },
+}
+
 export async function createScore(clip: ClipName) {
   const account = await createAccount('pro')
-  const { id } = await createReadyTranscription(account, clip)
+  const { id } = await createReadyTranscription(account, clip, CLIP_RHYTHMS[clip])
   return { account, clip, id, revision: await getCurrentRevision(account, id) }
 }
 

@@ -40,7 +40,7 @@ function installAudioProbe() {
 
   AudioNode.prototype.connect = new Proxy(AudioNode.prototype.connect, {
     apply(connect, source: AudioNode, [target, ...options]) {
-      if (target instanceof AudioDestinationNode && !options[0]) {
+      if (target instanceof AudioDestinationNode) {
         const analyser = new AnalyserNode(source.context, {
           fftSize: FFT_SIZE,
           smoothingTimeConstant: 0,

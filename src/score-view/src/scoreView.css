@@ -57,6 +57,7 @@
   position: absolute;
   max-width: none;
   overflow: visible;
+  pointer-events: none;
 }
 
 .score-engraving .vf-tabnote text {

@@ -27,7 +27,7 @@ export function findMeasureAtTime(timeline: Timeline, timeSec: number): Measure 
   return findMeasureAtTick(timeline, convertPositionToTick(timeline, timeSec))
 }
 
-export function findBeatIndex(timeline: Timeline, tick: number): number {
+function findBeatIndex(timeline: Timeline, tick: number): number {
   return findFloorIndex(timeline.beats, tick, (beat) => beat.tick)
 }
 

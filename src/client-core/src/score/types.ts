@@ -23,6 +23,12 @@ export interface Score {
   instruments: Instrument[]
 }
 
+/** A score's parts without its notes. */
+export interface Ensemble {
+  revision: Pick<Revision, 'parts'>
+  instruments: Instrument[]
+}
+
 export type Timeline = Pick<Revision, 'beats' | 'measures' | 'durationSec'>
 
 export interface MeasureRange {

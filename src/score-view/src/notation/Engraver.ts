@@ -94,9 +94,11 @@ export class Engraver {
     const boxes = readGeometry(this.osmd.GraphicSheet, measures, tags, format.staffSpacePx)
     const [drawing] = this.stage.getElementsByTagName('svg')
     const element = createDiv('score-engraving')
-    // The next rendering empties the original.
+    const heightPx = Math.ceil(Number(drawing.getAttribute('height')))
     element.append(drawing.cloneNode(true), drawDecorations(xml, boxes, format))
-    return { element, heightPx: Math.ceil(Number(drawing.getAttribute('height'))), measures: boxes }
+    // This empties the original, which the browser would otherwise lay out as well.
+    this.osmd.clear()
+    return { element, heightPx, measures: boxes }
   }
 
   /** Returns the format with which the loaded measures were drawn. */

@@ -195,10 +195,13 @@ export class Player {
   }
 
   private scheduleNotes() {
-    const toTime = this.synthesizer.currentTime + LOOKAHEAD_SEC
+    const { currentTime } = this.synthesizer
+    // After a stall longer than the lookahead, the missed notes must not all sound at once.
+    const fromTime = Math.max(this.scheduledTime, currentTime - UPDATE_INTERVAL_SEC)
+    const toTime = currentTime + LOOKAHEAD_SEC
     for (let pass = this.pass; pass && pass.startTime < toTime; pass = this.getNextPass(pass)) {
       for (const channel of [this.metronome, ...this.listNoteChannels()]) {
-        const notes = listPassNotes(channel, pass, this.scheduledTime, toTime)
+        const notes = listPassNotes(channel, pass, fromTime, toTime)
         notes.forEach((note) => this.synthesizer.scheduleNote(note))
       }
     }

@@ -39,6 +39,8 @@ const VOLUME_CONTROLLER = 7
 const FULL_VOLUME = 127
 const VELOCITY_LAYER_SIZE = 16
 const SUSPEND_DELAY_MS = 3000
+/** Keeps a full ensemble from clipping. Levels are in decibels. */
+const LIMITER_OPTIONS = { threshold: -10, knee: 6, ratio: 12 }
 
 export class SoundFontSynthesizer implements Synthesizer {
   private context: AudioContext | undefined
@@ -113,7 +115,9 @@ export class SoundFontSynthesizer implements Synthesizer {
     const synth = new WorkletSynthesizer(context, { eventsEnabled: false })
     await synth.soundBankManager.addSoundBank(soundBank, 'instruments')
     await synth.isReady
-    synth.connect(context.destination)
+    const limiter = new DynamicsCompressorNode(context, LIMITER_OPTIONS)
+    synth.connect(limiter)
+    limiter.connect(context.destination)
     this.synth = synth
     this.deactivate()
     return synth

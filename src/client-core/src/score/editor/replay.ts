@@ -9,17 +9,46 @@ export interface Replay {
   skippedCount: number
 }
 
-/** Keeps the fields that `operation` changed, and takes the others from the newer note. */
-function mergeNoteEdit(operation: PutNote, oldNote: Note, newNote: Note): PutNote {
-  const unchanged = buildPutNote(oldNote)
-  const changes = Object.entries(operation).filter(
-    ([field, value]) => value !== unchanged[field as keyof PutNote]
-  )
-  return { ...buildPutNote(newNote), ...Object.fromEntries(changes) }
+type NoteIndex = Map<string, Note>
+
+function indexNotes(revision: Revision): NoteIndex {
+  return new Map(revision.notes.map((note) => [note.id, note]))
 }
 
-function indexNotes(revision: Revision): Map<string, Note> {
-  return new Map(revision.notes.map((note) => [note.id, note]))
+/** Returns how far most notes of a part moved, as after a transposition or a moved downbeat. */
+function findCommonShift(
+  oldNotes: NoteIndex,
+  newNotes: NoteIndex,
+  partId: string,
+  field: 'pitchMidi' | 'startTick'
+): number {
+  const shifts = [...oldNotes.values()]
+    .filter((note) => note.partId === partId)
+    .map((note) => (newNotes.get(note.id) ?? note)[field] - note[field])
+    .sort((a, b) => a - b)
+  const medianShift = shifts[Math.floor(shifts.length / 2)]
+  const shiftedCount = shifts.filter((shift) => shift === medianShift).length
+  return shiftedCount > shifts.length / 2 ? medianShift : 0
+}
+
+/** Returns the function that carries a note edit over from `oldNotes` to `newNotes`. */
+function createNoteMerger(oldNotes: NoteIndex, newNotes: NoteIndex, partId: string) {
+  const semitones = findCommonShift(oldNotes, newNotes, partId, 'pitchMidi')
+  const ticks = findCommonShift(oldNotes, newNotes, partId, 'startTick')
+  return (operation: PutNote): PutNote => {
+    const shifted = {
+      ...operation,
+      pitchMidi: operation.pitchMidi + semitones,
+      startTick: operation.startTick + ticks,
+    }
+    const [oldNote, newNote] = [oldNotes.get(operation.id), newNotes.get(operation.id)]
+    if (!oldNote || !newNote) return shifted
+    // The fields that the edit left alone come from the newer note.
+    const unchanged = buildPutNote(oldNote)
+    const isChanged = (field: keyof PutNote) => operation[field] !== unchanged[field]
+    const changes = Object.entries(shifted).filter(([field]) => isChanged(field as keyof PutNote))
+    return { ...buildPutNote(newNote), ...Object.fromEntries(changes) }
+  }
 }
 
 /** Adapts `operations`, made on `oldBase`, to `newBase`. `isValid` asks the server about a list. */
@@ -30,11 +59,14 @@ export async function replayOperations(
   isValid: (operations: Operation[]) => Promise<boolean>
 ): Promise<Replay> {
   const [oldNotes, newNotes] = [indexNotes(oldBase), indexNotes(newBase)]
-  const mergedOperations = operations.map((operation) => {
-    if (operation.type !== 'putNote') return operation
-    const [oldNote, newNote] = [oldNotes.get(operation.id), newNotes.get(operation.id)]
-    return oldNote && newNote ? mergeNoteEdit(operation, oldNote, newNote) : operation
-  })
+  const mergers = new Map(
+    oldBase.parts.map(({ id }) => [id, createNoteMerger(oldNotes, newNotes, id)])
+  )
+  const mergedOperations = operations.map((operation) =>
+    operation.type === 'putNote'
+      ? (mergers.get(operation.partId)?.(operation) ?? operation)
+      : operation
+  )
 
   const areAllValid = await isValid(mergedOperations)
   const replacements = new Map<Operation, Operation>()

@@ -2,7 +2,7 @@ import { toggleIds } from '../ids'
 import { formatHand } from '../labels'
 import { getPartColor, listVisibleParts } from '../parts'
 import { listChannelIds, listSilentChannelIds, type Mix } from '../player/mix'
-import { selectScore } from '../session/state'
+import { selectRevision } from '../session/state'
 import { useScoreSession, useScoreState } from './useScoreSession'
 
 export interface MixerChannel {
@@ -27,10 +27,10 @@ export interface MixerRow extends MixerChannel {
 
 export function useMixer(): MixerRow[] {
   const session = useScoreSession()
-  const score = useScoreState(selectScore)
+  const parts = useScoreState((state) => selectRevision(state).parts)
+  const score = { revision: { parts }, instruments: useScoreState((state) => state.instruments) }
   const mix = useScoreState((state) => state.mix)
   const storedHiddenPartIds = useScoreState((state) => state.hiddenPartIds)
-  const { parts } = score.revision
   const visibleParts = listVisibleParts(score.revision, storedHiddenPartIds)
   const hiddenPartIds = parts.filter((part) => !visibleParts.includes(part)).map((part) => part.id)
   const silentIds = listSilentChannelIds(score, mix)

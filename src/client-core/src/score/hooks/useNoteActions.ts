@@ -34,8 +34,8 @@ export function useNoteActions(): NoteControls {
   )
   return {
     transpose: (semitones) => noteActions.offset({ semitones }),
-    move: (stepCount) => noteActions.offset({ startTicks: stepCount * stepTicks }),
-    resize: (stepCount) => noteActions.offset({ durationTicks: stepCount * stepTicks }),
+    move: (stepCount) => noteActions.move(stepCount),
+    resize: (stepCount) => noteActions.resize(stepCount),
     remove: () => noteActions.remove(),
     addNote: () => noteActions.addNote(),
     addChordNote: () => noteActions.addChordNote(),

@@ -10,6 +10,7 @@ export interface LoadedScore {
   /** Why the score could not be opened. A failed refresh of an open score is not an error. */
   error: unknown
   reload(): void
+  /** The saved revision, without any open edits. */
   revision: Revision
   summary: string
 }
@@ -17,8 +18,10 @@ export interface LoadedScore {
 export function useScore(): LoadedScore {
   const { loadError, reload } = useScoreContext()
   const isLoaded = useScoreState((state) => state.isLoaded)
-  const revision = useScoreState(selectRevision)
-  const summary = isLoaded ? formatSummary(revision) : ''
+  const revision = useScoreState((state) => state.editor.base)
+  const summary = useScoreState((state) =>
+    state.isLoaded ? formatSummary(selectRevision(state)) : ''
+  )
   return { isLoaded, error: isLoaded ? null : loadError, reload, revision, summary }
 }
 

@@ -1,8 +1,6 @@
-import { useMemo } from 'react'
 import { describeNotes, type SelectionLabel } from '../labels'
-import { selectScore, selectShownParts } from '../session/state'
+import { selectNotes, selectScore, selectUncertainNotes } from '../session/state'
 import type { Note } from '../types'
-import { listNotesById, listUncertainNotes } from '../viewer/selection'
 import { useScoreSession, useScoreState } from './useScoreSession'
 
 export interface SelectionControls {
@@ -23,15 +21,17 @@ export interface SelectionControls {
 }
 
 export function useSelectedNotes(): Note[] {
-  const { revision } = useScoreState(selectScore)
-  const noteIds = useScoreState((state) => state.selectedNoteIds)
-  return useMemo(() => listNotesById(revision, noteIds), [revision, noteIds])
+  return useScoreState(selectNotes)
+}
+
+export function useHasSelection(): boolean {
+  return useScoreState((state) => selectNotes(state).length > 0)
 }
 
 export function useSelection(): SelectionControls {
   const { store, selection } = useScoreSession()
   const score = useScoreState(selectScore)
-  const parts = useScoreState(selectShownParts)
+  const uncertainCount = useScoreState((state) => selectUncertainNotes(state).length)
   const isMultiSelecting = useScoreState((state) => state.isMultiSelecting)
   const showsUncertain = useScoreState((state) => state.showsUncertain)
   const notes = useSelectedNotes()
@@ -44,7 +44,7 @@ export function useSelection(): SelectionControls {
     clear: () => selection.clear(),
     isMultiSelecting,
     toggleMultiSelecting: () => store.setState({ isMultiSelecting: !isMultiSelecting }),
-    uncertainCount: useMemo(() => listUncertainNotes(score.revision, parts).length, [score, parts]),
+    uncertainCount,
     showsUncertain,
     toggleUncertain: () => store.setState({ showsUncertain: !showsUncertain }),
     selectNextUncertain: () => selection.selectNextUncertain(),

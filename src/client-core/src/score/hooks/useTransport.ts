@@ -79,7 +79,7 @@ export interface LoopControls {
 export function useLoop(): LoopControls {
   const { transport } = useScoreSession()
   const loop = useScoreState(selectLoop)
-  const { measures } = useScoreState(selectRevision)
+  const measures = useScoreState((state) => selectRevision(state).measures)
   return {
     loop,
     firstMeasureNumber: measures[loop?.firstMeasureIndex ?? 0].number,

@@ -1,6 +1,6 @@
 import { listRange } from '../numbers'
 import { getInstrument } from '../parts'
-import type { Note, Part, Score } from '../types'
+import type { Ensemble, Note, Part } from '../types'
 
 /** A channel is one staff of a part, so that each piano hand has its own. */
 export interface Mix {
@@ -12,7 +12,7 @@ function getChannelId(partId: string, staff: number): string {
   return `${partId}:${staff}`
 }
 
-export function listChannelIds(score: Score, part: Part): string[] {
+export function listChannelIds(score: Ensemble, part: Part): string[] {
   const staves = listRange(1, getInstrument(score, part).staffCount)
   return staves.map((staff) => getChannelId(part.id, staff))
 }
@@ -22,7 +22,7 @@ export function isNoteSilent(note: Note, silentChannelIds: string[]): boolean {
 }
 
 /** A solo overrides every mute. A solo of a part that an edit removed counts for nothing. */
-export function listSilentChannelIds(score: Score, mix: Mix): string[] {
+export function listSilentChannelIds(score: Ensemble, mix: Mix): string[] {
   const channelIds = score.revision.parts.flatMap((part) => listChannelIds(score, part))
   const hasSolo = channelIds.some((id) => mix.soloedChannelIds.includes(id))
   return channelIds.filter((id) =>

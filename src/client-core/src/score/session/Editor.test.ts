@@ -90,9 +90,9 @@ test('a failed save is repeated with the same edits and idempotency key', async 
 })
 
 describe('after another client has saved', () => {
-  async function openWithConflict(otherOperation: Operation) {
+  async function openWithConflict(...otherOperations: Operation[]) {
     const opened = await openWithRaisedNote()
-    await opened.api.saveEdit({ baseRevisionNumber: 1, operations: [otherOperation] })
+    await opened.api.saveEdit({ baseRevisionNumber: 1, operations: otherOperations })
     return opened
   }
 
@@ -102,6 +102,17 @@ describe('after another client has saved', () => {
     await session.loader.refresh()
 
     expect(getNotes().map((note) => note.pitchMidi)).toEqual([61, 64])
+  })
+
+  test('discarding the edit shows the newer revision', async () => {
+    const { session, getCurrent, getNotes } = await openWithConflict({
+      type: 'deleteNote',
+      id: 'n2',
+    })
+
+    session.editor.discard()
+
+    await expect.poll(getNotes).toEqual(getCurrent().notes)
   })
 
   test('a second save keeps the edits of both', async () => {
@@ -119,6 +130,15 @@ describe('after another client has saved', () => {
     await session.editor.save()
 
     expect(getNotes()[0]).toMatchObject({ pitchMidi: 61, lyric: 'la' })
+  })
+
+  test('an edited pitch follows a transposition of the whole score', async () => {
+    const transposedNotes = notes.map((note) => ({ ...note, pitchMidi: note.pitchMidi + 2 }))
+    const { session, getNotes } = await openWithConflict(...transposedNotes.map(buildPutNote))
+
+    await session.editor.save()
+
+    expect(getNotes().map((note) => note.pitchMidi)).toEqual([63, 66])
   })
 
   test('an edited note that vanished comes back and is reported', async () => {

@@ -1,3 +1,4 @@
+import { noop } from '@tanstack/react-query'
 import { getErrorCode } from '../../api/ApiError'
 import { getErrorMessage } from '../../api/errorMessages'
 import type { ScoreApi } from '../api/scoreApi'
@@ -69,6 +70,8 @@ export class Editor {
   discard(): void {
     const { base } = this.store.getState().editor
     this.store.setState({ ...VIEWING_STATE, editor: createEditorState(base) })
+    // Another client's revision is held back while edits are open.
+    this.loader.refresh().catch(noop)
   }
 
   /** Applies a note edit, an undo or a redo at once, and has the server confirm the result. */

@@ -58,6 +58,14 @@ export class NoteActions {
     this.change((note) => offsetNote(score, note, offset))
   }
 
+  move(stepCount: number): void {
+    this.offset({ startTicks: stepCount * this.store.getState().stepTicks })
+  }
+
+  resize(stepCount: number): void {
+    this.offset({ durationTicks: stepCount * this.store.getState().stepTicks })
+  }
+
   remove(): void {
     const notes = selectNotes(this.store.getState())
     const operations = notes.map(({ id }): Operation => ({ type: 'deleteNote', id }))

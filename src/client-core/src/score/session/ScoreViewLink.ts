@@ -6,7 +6,7 @@ import { buildSequence, getPlaybackDurationSec } from '../player/sequence'
 import type { NotationLayout, ScoreMarks, PlayerSettings, ScoreViewCommand } from '../protocol'
 import type { Chunk } from '../types'
 import { buildNotationLayout } from '../viewer/notationLayout'
-import { isUncertain } from '../viewer/selection'
+import { listUncertainNotes } from '../viewer/selection'
 import type { ScoreLoader } from './ScoreLoader'
 import {
   selectLoop,
@@ -26,7 +26,7 @@ function buildLayout(state: ScoreState, { revision }: Draft): NotationLayout | n
 }
 
 function buildMarks(state: ScoreState): ScoreMarks {
-  const uncertainNotes = state.showsUncertain ? selectRevision(state).notes.filter(isUncertain) : []
+  const uncertainNotes = state.showsUncertain ? listUncertainNotes(selectRevision(state)) : []
   return {
     selectedNoteIds: state.selectedNoteIds,
     uncertainNoteIds: uncertainNotes.map((note) => note.id),
@@ -84,6 +84,9 @@ export class ScoreViewLink {
 
   async serveChunks(version: number, chunkIndices: number[]): Promise<void> {
     if (version !== this.version) return
+    if (this.store.getState().notationStatus === 'pending') {
+      this.store.setState({ notationStatus: 'drawing' })
+    }
     const { notation } = this.draft
     const previewedChunks =
       notation?.chunks.filter(({ index }) => chunkIndices.includes(index)) ?? []

@@ -3,18 +3,14 @@ import { getPart, getPatch } from '../parts'
 import type { ScorePress, ScoreViewCommand } from '../protocol'
 import { convertTickToSeconds } from '../timeline'
 import type { Note } from '../types'
-import {
-  findAdjacentNote,
-  listMeasureNotes,
-  listStaffNotes,
-  listUncertainNotes,
-} from '../viewer/selection'
+import { findAdjacentNote, listMeasureNotes, listStaffNotes } from '../viewer/selection'
 import {
   selectCursorTick,
   selectNotes,
   selectRevision,
   selectScore,
   selectShownParts,
+  selectUncertainNotes,
   type ScoreStore,
 } from './state'
 import type { Transport } from './Transport'
@@ -75,7 +71,7 @@ export class Selection {
   /** Steps through the uncertain notes on screen, starting over after the last. */
   selectNextUncertain(): void {
     const state = this.store.getState()
-    const notes = listUncertainNotes(selectRevision(state), selectShownParts(state))
+    const notes = selectUncertainNotes(state)
     const origin = selectNotes(state).at(-1) ?? selectCursorTick(state)
     const note = findAdjacentNote(notes, origin, 1) ?? findAdjacentNote(notes, 0, 1)
     this.store.setState({ showsUncertain: true })

@@ -28,6 +28,7 @@ export class Transport {
   }
 
   pause(): void {
+    if (this.store.getState().status.state === 'paused') return
     this.trackDriver.pause()
     this.assumeStatus({ state: 'paused' })
     this.sendCommand({ type: 'pause' })

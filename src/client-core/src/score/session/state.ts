@@ -7,7 +7,7 @@ import { listSilentChannelIds, type Mix } from '../player/mix'
 import { estimatePositionSec, type PlayerStatus } from '../protocol'
 import { convertPositionToTick } from '../timeline'
 import type { AudioSource, Instrument, MeasureRange, Note, Part, Revision, Score } from '../types'
-import { listNotesById } from '../viewer/selection'
+import { listNotesById, listUncertainNotes } from '../viewer/selection'
 
 export type ScoreView = 'notation' | 'tab' | 'pianoRoll'
 
@@ -32,7 +32,7 @@ export interface ScoreState {
   notationZoom: number
   rollZoom: number
   hiddenPartIds: string[]
-  notationStatus: 'pending' | 'rendered' | 'failed'
+  notationStatus: 'pending' | 'drawing' | 'rendered' | 'failed'
 
   selectedNoteIds: string[]
   isMultiSelecting: boolean
@@ -126,6 +126,11 @@ export function selectNotes(state: ScoreState): Note[] {
 
 export function selectShownParts(state: ScoreState): Part[] {
   return listVisibleParts(selectRevision(state), state.hiddenPartIds, state.view === 'tab')
+}
+
+export function selectUncertainNotes(state: ScoreState): Note[] {
+  const partIds = selectShownParts(state).map((part) => part.id)
+  return listUncertainNotes(selectRevision(state)).filter((note) => partIds.includes(note.partId))
 }
 
 export function selectSilentChannelIds(state: ScoreState): string[] {

@@ -1,23 +1,30 @@
+import { shallow } from 'zustand/shallow'
 import { findMeasureAtTick } from '../timeline'
-import type { Note, Part, Revision } from '../types'
+import type { Note, Revision } from '../types'
 
 const UNCERTAIN_CONFIDENCE = 0.6
+
+/** Many components ask for the same list after an edit, and each answer is a pass over all notes. */
+function memoizeLatest<Inputs extends unknown[]>(listNotes: (...inputs: Inputs) => Note[]) {
+  let latest: { inputs: Inputs; notes: Note[] } | undefined
+  return (...inputs: Inputs): Note[] => {
+    if (!latest || !shallow(latest.inputs, inputs)) latest = { inputs, notes: listNotes(...inputs) }
+    return latest.notes
+  }
+}
 
 export function isUncertain(note: Note): boolean {
   return note.confidence < UNCERTAIN_CONFIDENCE
 }
 
-export function listUncertainNotes(revision: Revision, parts: Part[]): Note[] {
-  return revision.notes.filter(
-    (note) => isUncertain(note) && parts.some((part) => part.id === note.partId)
-  )
-}
+export const listUncertainNotes = memoizeLatest((revision: Revision) =>
+  revision.notes.filter(isUncertain)
+)
 
-export function listNotesById(revision: Revision, noteIds: string[]): Note[] {
-  if (noteIds.length === 0) return []
+export const listNotesById = memoizeLatest((revision: Revision, noteIds: string[]) => {
   const idSet = new Set(noteIds)
-  return revision.notes.filter((note) => idSet.has(note.id))
-}
+  return idSet.size === 0 ? [] : revision.notes.filter((note) => idSet.has(note.id))
+})
 
 export function listStaffNotes(revision: Revision, staff: Pick<Note, 'partId' | 'staff'>): Note[] {
   return revision.notes.filter((note) => note.partId === staff.partId && note.staff === staff.staff)

@@ -64,6 +64,7 @@ export const revisionRoutes: Routes = {
     return addRevision(context)
   },
   'POST /transcriptions/:id/revisions/:number/restore': addRevision,
+  'GET /transcriptions/:id/parts/:partId/:track': () => 'MP3 bytes',
   'GET /shared/:token': getSharedTranscription,
   'GET /shared/:token/revisions/current': () => revision,
   'GET /shared/:token/revisions/:number/chunks': () => chunkPage,

@@ -1,5 +1,10 @@
 import { spacing } from '@scorelark/client-core'
-import { useNoteActions, useSelection, useViewOptions } from '@scorelark/client-core/score'
+import {
+  useHasSelection,
+  useScoreSession,
+  useSelection,
+  useViewOptions,
+} from '@scorelark/client-core/score'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import Music2 from 'lucide-react-native/icons/music-2'
@@ -77,25 +82,24 @@ function SelectionBar() {
 
 function EditorTools() {
   const { t } = useTranslation('score')
-  const { notes, showsUncertain, toggleUncertain } = useSelection()
-  const { addNote, remove } = useNoteActions()
+  const { noteActions } = useScoreSession()
   const [sheet, setSheet] = useState<'note' | 'chord' | 'corrections' | null>(null)
   const closeSheet = () => setSheet(null)
-  const isSelectionEmpty = notes.length === 0
+  const isSelectionEmpty = !useHasSelection()
   return (
     <View style={styles.row}>
       <ToolButton
         icon={Plus}
         label={t('notes.add')}
         caption={t('notes.addShort')}
-        onPress={addNote}
+        onPress={() => noteActions.addNote()}
       />
       <ToolButton
         icon={Trash}
         label={t('notes.delete')}
         caption={t('notes.deleteShort')}
         isDisabled={isSelectionEmpty}
-        onPress={remove}
+        onPress={() => noteActions.remove()}
       />
       <ToolButton
         icon={Music2}
@@ -110,14 +114,7 @@ function EditorTools() {
         caption={t('chords.short')}
         onPress={() => setSheet('chord')}
       />
-      <ToolButton
-        role="switch"
-        icon={ScanSearch}
-        label={t('selection.uncertain')}
-        caption={t('selection.check')}
-        isActive={showsUncertain}
-        onPress={toggleUncertain}
-      />
+      <CheckButton />
       <ToolButton
         icon={WandSparkles}
         label={t('corrections.title')}
@@ -128,6 +125,21 @@ function EditorTools() {
       <ChordSheet isVisible={sheet === 'chord'} onClose={closeSheet} />
       <CorrectionsSheet isVisible={sheet === 'corrections'} onClose={closeSheet} />
     </View>
+  )
+}
+
+function CheckButton() {
+  const { t } = useTranslation('score')
+  const { showsUncertain, toggleUncertain } = useSelection()
+  return (
+    <ToolButton
+      role="switch"
+      icon={ScanSearch}
+      label={t('selection.uncertain')}
+      caption={t('selection.check')}
+      isActive={showsUncertain}
+      onPress={toggleUncertain}
+    />
   )
 }
 

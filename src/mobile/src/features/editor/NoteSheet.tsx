@@ -18,8 +18,18 @@ import { ChoiceChips } from '../viewer/ChoiceChips'
 import type { SheetProps } from '../viewer/SheetProps'
 import { ValueField } from './ValueField'
 
+export function NoteSheet(props: SheetProps) {
+  const { t } = useTranslation('score')
+  const { label } = useSelection()
+  return (
+    <BottomSheet title={label?.title ?? t('notes.details')} {...props}>
+      <NoteForm onClose={props.onClose} />
+    </BottomSheet>
+  )
+}
+
 /** Every choice closes the sheet, which shows its result in the score. */
-export function NoteSheet({ isVisible, onClose }: SheetProps) {
+function NoteForm({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('score')
   const selection = useSelection()
   const { transpose, addChordNote, lyric, setLyric, choices } = useNoteActions()
@@ -35,11 +45,7 @@ export function NoteSheet({ isVisible, onClose }: SheetProps) {
     { label: t('notes.addToChord'), icon: Layers2, run: addChordNote },
   ]
   return (
-    <BottomSheet
-      title={selection.label?.title ?? t('notes.details')}
-      isVisible={isVisible}
-      onClose={onClose}
-    >
+    <>
       <View style={styles.commands}>
         {commands.map(({ label, icon, run }) => (
           <Chip
@@ -70,7 +76,7 @@ export function NoteSheet({ isVisible, onClose }: SheetProps) {
       {choices.map((choice) => (
         <ChoiceChips key={choice.id} choice={choice} showsTitle onSelected={onClose} />
       ))}
-    </BottomSheet>
+    </>
   )
 }
 

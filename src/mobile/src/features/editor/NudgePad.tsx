@@ -1,5 +1,5 @@
 import { MIN_TOUCH_TARGET, radii, spacing } from '@scorelark/client-core'
-import { useNoteActions, useSelectedNotes } from '@scorelark/client-core/score'
+import { useHasSelection, useScoreSession } from '@scorelark/client-core/score'
 import type { LucideIcon } from 'lucide-react-native'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
@@ -18,7 +18,8 @@ import { MAX_BAR_FONT_SCALE } from '../viewer/ToolButton'
 /** Changes the pitch, start and duration of the selection, one step a press. */
 export function NudgePad() {
   const { t } = useTranslation('score')
-  const { transpose, move, resize } = useNoteActions()
+  const { noteActions } = useScoreSession()
+  const transpose = (semitones: number) => noteActions.offset({ semitones })
   return (
     <View style={useStyles().pad}>
       <NudgeGroup title={t('notes.pitch')}>
@@ -26,12 +27,24 @@ export function NudgePad() {
         <NudgeButton icon={ArrowUp} label={t('notes.raise')} onPress={() => transpose(1)} />
       </NudgeGroup>
       <NudgeGroup title={t('notes.start')}>
-        <NudgeButton icon={ArrowLeft} label={t('notes.earlier')} onPress={() => move(-1)} />
-        <NudgeButton icon={ArrowRight} label={t('notes.later')} onPress={() => move(1)} />
+        <NudgeButton
+          icon={ArrowLeft}
+          label={t('notes.earlier')}
+          onPress={() => noteActions.move(-1)}
+        />
+        <NudgeButton
+          icon={ArrowRight}
+          label={t('notes.later')}
+          onPress={() => noteActions.move(1)}
+        />
       </NudgeGroup>
       <NudgeGroup title={t('notes.duration')}>
-        <NudgeButton icon={Minus} label={t('notes.shorter')} onPress={() => resize(-1)} />
-        <NudgeButton icon={Plus} label={t('notes.longer')} onPress={() => resize(1)} />
+        <NudgeButton
+          icon={Minus}
+          label={t('notes.shorter')}
+          onPress={() => noteActions.resize(-1)}
+        />
+        <NudgeButton icon={Plus} label={t('notes.longer')} onPress={() => noteActions.resize(1)} />
       </NudgeGroup>
     </View>
   )
@@ -63,7 +76,7 @@ interface NudgeButtonProps {
 
 function NudgeButton({ icon, label, onPress }: NudgeButtonProps) {
   const styles = useStyles()
-  const isDisabled = useSelectedNotes().length === 0
+  const isDisabled = !useHasSelection()
   return (
     <Pressable
       role="button"

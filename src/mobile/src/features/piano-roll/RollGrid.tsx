@@ -25,13 +25,14 @@ export const Lanes = memo(function Lanes({ layout }: { layout: RollLayout }) {
   ))
 }, haveSameRows)
 
-const BeatLine = memo(function BeatLine({ x, measureNumber }: GridLine) {
-  const styles = useStyles()
-  return <View style={[styles.line, measureNumber !== undefined && styles.barline, { left: x }]} />
-})
-
 export function BeatLines({ lines }: { lines: GridLine[] }) {
-  return lines.map((line) => <BeatLine key={line.x} {...line} />)
+  const styles = useStyles()
+  return lines.map(({ x, measureNumber }) => (
+    <View
+      key={x}
+      style={[styles.line, measureNumber !== undefined && styles.barline, { left: x }]}
+    />
+  ))
 }
 
 export function Ruler({ layout, lines }: { layout: RollLayout; lines: GridLine[] }) {

@@ -4,6 +4,7 @@ import {
   isNoteSilent,
   isSounding,
   isUncertain,
+  KEY_COLORS,
   selectSilentChannelIds,
   useScoreState,
   type Note,
@@ -18,7 +19,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
-import { createStyles, fontFamilies } from '../../theme'
+import { fontFamilies, useTheme } from '../../theme'
 import type { NoteDrag } from './useRollGesture'
 
 /** Divides both a sixteenth and a triplet, so the highlight changes on their onsets. */
@@ -37,6 +38,7 @@ interface NoteBarProps extends RollRectangle {
   color: string
   label: string | null
   outline?: 'uncertain' | 'sounding'
+  outlineColor: string
 }
 
 function describeBar(layout: RollLayout, note: Note) {
@@ -45,7 +47,6 @@ function describeBar(layout: RollLayout, note: Note) {
 }
 
 function BarLabel({ label }: { label: string | null }) {
-  const styles = useStyles()
   if (label === null) return null
   return (
     <Text allowFontScaling={false} numberOfLines={1} ellipsizeMode="clip" style={styles.label}>
@@ -56,13 +57,17 @@ function BarLabel({ label }: { label: string | null }) {
 
 /** Its props are primitives, so an edit or a scroll renders only the bars that changed. */
 const NoteBar = memo(function NoteBar(props: NoteBarProps) {
-  const { testID, x, y, width, height, color, label, outline } = props
-  const styles = useStyles()
+  const { testID, x, y, width, height, color, label, outline, outlineColor } = props
   const frame = { left: x + 0.5, top: y + 0.5, width: width - 1, height: height - 1 }
   return (
     <View
       testID={testID}
-      style={[styles.bar, outline && styles[outline], { ...frame, backgroundColor: color }]}
+      style={[
+        styles.bar,
+        outline && styles[outline],
+        { ...frame, backgroundColor: color },
+        outline && { borderColor: outlineColor, outlineColor },
+      ]}
     >
       <BarLabel label={label} />
     </View>
@@ -70,6 +75,7 @@ const NoteBar = memo(function NoteBar(props: NoteBarProps) {
 })
 
 export function Notes({ layout, notes }: NotesProps) {
+  const { colors } = useTheme()
   const showsUncertain = useScoreState((state) => state.showsUncertain)
   const silentChannelIds = useScoreState(selectSilentChannelIds)
   return notes.map((note) => {
@@ -83,6 +89,7 @@ export function Notes({ layout, notes }: NotesProps) {
         {...bar}
         color={isDimmed ? color + DIMMED_ALPHA : color}
         outline={isFlagged ? 'uncertain' : undefined}
+        outlineColor={colors.warning}
       />
     )
   })
@@ -93,6 +100,7 @@ export function SoundingNotes({
   notes,
   playheadTick,
 }: NotesProps & { playheadTick: SharedValue<number> }) {
+  const { colors } = useTheme()
   const isPlaying = useScoreState((state) => state.status.state === 'playing')
   const silentChannelIds = useScoreState(selectSilentChannelIds)
   const [tick, setTick] = useState(0)
@@ -110,6 +118,7 @@ export function SoundingNotes({
         testID={`sounding-${note.id}`}
         {...describeBar(layout, note)}
         outline="sounding"
+        outlineColor={colors.text}
       />
     ))
 }
@@ -119,6 +128,7 @@ interface DragProps {
 }
 
 export function SelectedNotes({ layout, notes, drag }: NotesProps & DragProps) {
+  const { colors } = useTheme()
   const selectedNoteIds = useScoreState((state) => state.selectedNoteIds)
   return notes
     .filter((note) => selectedNoteIds.includes(note.id))
@@ -126,23 +136,15 @@ export function SelectedNotes({ layout, notes, drag }: NotesProps & DragProps) {
       <SelectedBar
         key={note.id}
         testID="selected-note"
+        outlineColor={colors.text}
         {...describeBar(layout, note)}
         drag={drag}
       />
     ))
 }
 
-function SelectedBar({
-  testID,
-  x,
-  y,
-  width,
-  height,
-  color,
-  label,
-  drag,
-}: NoteBarProps & DragProps) {
-  const styles = useStyles()
+function SelectedBar(props: NoteBarProps & DragProps) {
+  const { testID, x, y, width, height, color, outlineColor, label, drag } = props
   const dragStyle = useAnimatedStyle(() => {
     const { x: offsetX, y: offsetY, isResizing } = drag.get() ?? { x: 0, y: 0, isResizing: false }
     return {
@@ -163,7 +165,7 @@ function SelectedBar({
           styles.bar,
           StyleSheet.absoluteFill,
           styles.selected,
-          { backgroundColor: color },
+          { backgroundColor: color, borderColor: outlineColor },
           dragStyle,
         ]}
       >
@@ -173,17 +175,18 @@ function SelectedBar({
   )
 }
 
-const useStyles = createStyles((colors) => ({
+// Hundreds of bars share these styles, so they take their colours as props and not from the theme.
+const styles = StyleSheet.create({
   frame: { position: 'absolute' },
   bar: { position: 'absolute', justifyContent: 'center', borderRadius: 3 },
-  uncertain: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.warning },
-  sounding: { outlineWidth: 2, outlineStyle: 'solid', outlineColor: colors.text },
-  selected: { borderWidth: 2, borderRadius: 4, borderColor: colors.text },
+  uncertain: { borderWidth: 1.5, borderStyle: 'dashed' },
+  sounding: { outlineWidth: 2, outlineStyle: 'solid' },
+  selected: { borderWidth: 2, borderRadius: 4 },
   label: {
     paddingLeft: 3,
-    color: colors.paper,
+    color: KEY_COLORS.white,
     fontFamily: fontFamilies.bold,
     fontSize: 9,
     lineHeight: 11,
   },
-}))
+})

@@ -33,8 +33,8 @@ export function RollViewport({ width, height }: Size) {
   const playheadTick = usePlayhead(layout, scroll)
   const { gesture, drag } = useRollGesture(layout, scroll)
   const { left, right } = useDrawnInterval(scroll)
-  const notes = useMemo(() => listNotesBetween(layout, left, right), [layout, left, right])
-  const lines = useMemo(() => listGridLines(layout, left, right), [layout, left, right])
+  const notes = listNotesBetween(layout, left, right)
+  const lines = listGridLines(layout, left, right)
 
   const { x, y, pinchScale } = scroll
   const { tickWidth } = layout
