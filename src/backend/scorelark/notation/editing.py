@@ -8,6 +8,8 @@ from scorelark.domain import operations
 from scorelark.domain.revision import Revision
 from scorelark.notation import chord_edits, note_edits, part_corrections, pitch_corrections, rhythm_corrections
 
+PartSetting = operations.SetTuning | operations.SetInstrument
+
 
 def set_composer(revision: Revision, operation: operations.SetComposer) -> Revision:
     return replace(revision, composer=" ".join(operation.composer.split()))
@@ -40,6 +42,26 @@ OPERATION_HANDLERS: dict[type, Callable[[Revision, Any], Revision]] = {
 
 def apply_operations(revision: Revision, edit_operations: Iterable[operations.Operation]) -> Revision:
     """Apply `edit_operations` in order, keeping `revision.number`. Raises `EngineError` with `INVALID_EDIT`."""
-    for operation in edit_operations:
+    for operation in combine_corrections(edit_operations):
         revision = OPERATION_HANDLERS[type(operation)](revision, operation)
     return revision
+
+
+def combine_corrections(edit_operations: Iterable[operations.Operation]) -> list[operations.Operation]:
+    """Reduce consecutive changes of one setting to one, so that a value that was only tried moves no note."""
+    combined_operations: list[operations.Operation] = []
+    for operation in edit_operations:
+        previous = combined_operations[-1] if combined_operations else None
+        if isinstance(previous, operations.Transpose) and isinstance(operation, operations.Transpose):
+            combined_operations[-1] = operations.Transpose(semitones=previous.semitones + operation.semitones)
+        elif is_same_part_setting(previous, operation):
+            combined_operations[-1] = operation
+        else:
+            combined_operations.append(operation)
+    return combined_operations
+
+
+def is_same_part_setting(first: operations.Operation | None, second: operations.Operation) -> bool:
+    if isinstance(first, PartSetting) and isinstance(second, PartSetting):
+        return (first.type, first.part_id) == (second.type, second.part_id)
+    return False

@@ -6,9 +6,11 @@ from dataclasses import replace
 from itertools import pairwise, takewhile
 from math import ceil, floor
 
+from scorelark.domain.chord_symbols import NO_CHORD
+from scorelark.domain.instruments import Mode
 from scorelark.domain.meter import TimeSignature
 from scorelark.domain.performance import BeatGrid
-from scorelark.domain.revision import Beat, MeterChange, Note, Revision
+from scorelark.domain.revision import Beat, Chord, MeterChange, Note, Revision
 from scorelark.domain.timeline import TempoMap, get_time_signature, interpolate_linearly
 from scorelark.notation.subdivisions import EIGHTH_TICKS, get_beat_ticks, is_tuplet_tick
 
@@ -21,11 +23,17 @@ def list_barline_ticks(revision: Revision) -> list[int]:
     return ticks
 
 
+def list_essential_chords(revision: Revision) -> list[Chord]:
+    """Return the chords that need a measure even without notes: a lead sheet's intro and ending are only chords."""
+    return [chord for chord in revision.chords if revision.mode is Mode.LEAD_SHEET and chord.symbol != NO_CHORD]
+
+
 def lay_out_measures(revision: Revision, beat_grid: BeatGrid) -> Revision:
     """Replace the beats and meters of `revision` by `beat_grid`, extended to whole measures around the notes."""
     times_sec, beat_indices = beat_grid.beat_times_sec, range(len(beat_grid.beat_times_sec))
-    start_sec = min((note.start_sec for note in revision.notes), default=0)
-    end_sec = max((note.end_sec for note in revision.notes), default=revision.duration_sec)
+    chord_times_sec = [chord.time_sec for chord in list_essential_chords(revision)]
+    start_sec = min([note.start_sec for note in revision.notes] + chord_times_sec, default=0)
+    end_sec = max([note.end_sec for note in revision.notes] + chord_times_sec, default=revision.duration_sec)
     barline_indices = list_barline_indices(
         beat_grid,
         floor(interpolate_linearly(start_sec, times_sec, beat_indices)),
@@ -72,12 +80,18 @@ def list_barline_indices(beat_grid: BeatGrid, first_beat_index: int, last_beat_i
 
 
 def remove_empty_end_measures(revision: Revision) -> Revision:
-    """Remove the measures before the first note and after the last. Chords and other marks are not moved."""
+    """Remove the measures at both ends that have no note and no essential chord. Only the notes are moved."""
     if not revision.notes:
         return revision
     barline_ticks = list_barline_ticks(revision)
     first_tick = barline_ticks[bisect_right(barline_ticks, min(note.start_tick for note in revision.notes)) - 1]
     last_tick = barline_ticks[bisect_left(barline_ticks, max(note.end_tick for note in revision.notes))]
+    has_intro = False
+    if chords := list_essential_chords(revision):
+        intro_tick = barline_ticks[bisect_left(barline_ticks, chords[0].tick)]
+        has_intro = intro_tick < first_tick
+        first_tick = min(first_tick, intro_tick)
+        last_tick = max(last_tick, barline_ticks[bisect_right(barline_ticks, chords[-1].tick)])
     beats = [beat for beat in revision.beats if first_tick <= beat.tick <= last_tick]
     meter_changes = [MeterChange(first_tick, get_time_signature(revision, first_tick))]
     meter_changes += [change for change in revision.meter_changes if first_tick < change.tick < last_tick]
@@ -87,7 +101,7 @@ def remove_empty_end_measures(revision: Revision) -> Revision:
         notes=notes,
         beats=tuple(replace(beat, tick=beat.tick - first_tick) for beat in beats),
         meter_changes=tuple(replace(change, tick=change.tick - first_tick) for change in meter_changes),
-        start_tick=find_pickup_tick(notes, get_beat_ticks(revision)),
+        start_tick=0 if has_intro else find_pickup_tick(notes, get_beat_ticks(revision)),
         end_tick=last_tick - first_tick,
     )
 

@@ -11,11 +11,11 @@ from scorelark.domain.pitch import get_pitch_class
 from scorelark.domain.revision import Note, Part, Revision
 from scorelark.notation.measure_layout import replace_notes
 from scorelark.notation.note_placement import place_note
-from scorelark.notation.parts import get_part, get_pitch_range
+from scorelark.notation.omitted_notes import list_omitted_notes, set_omitted_notes
+from scorelark.notation.parts import get_part, get_writable_range
 from scorelark.notation.spelling import choose_spelling
 
 MIDDLE_C_PITCH = 60
-NOTATABLE_PITCH_RANGE = INSTRUMENTS["piano"].pitch_range
 
 
 def delete_note(revision: Revision, operation: DeleteNote) -> Revision:
@@ -26,6 +26,7 @@ def delete_note(revision: Revision, operation: DeleteNote) -> Revision:
 def put_note(revision: Revision, operation: PutNote) -> Revision:
     part = get_part(revision, operation.part_id)
     validate_pitch(operation.pitch_midi, part)
+    validate_note_id(operation.id, revision)
     notes_by_id = {note.id: note for note in revision.notes}
     previous_note = notes_by_id.pop(operation.id, None)
     part_notes = [note for note in notes_by_id.values() if note.part_id == part.id]
@@ -41,6 +42,8 @@ def put_note(revision: Revision, operation: PutNote) -> Revision:
         finger=operation.finger,
         technique=operation.technique if part.has_tab else None,
     )
+    if previous_note is not None:
+        note = set_omitted_notes(note, list_omitted_notes(previous_note) if previous_note.part_id == part.id else [])
     note, *trimmed_notes = place_note(note, previous_note, operation, part_notes, revision)
     note = replace(note, spelling=choose_edited_spelling(note, operation, revision))
     notes_by_id |= {changed_note.id: changed_note for changed_note in trimmed_notes}
@@ -53,12 +56,15 @@ def put_note(revision: Revision, operation: PutNote) -> Revision:
 
 
 def validate_pitch(pitch_midi: int, part: Part) -> None:
-    """Allow any notatable pitch, since players exceed the catalogue's ranges, except on frets and drums."""
-    is_limited = part.has_tab or INSTRUMENTS[part.instrument].is_drums
-    lowest_pitch, highest_pitch = get_pitch_range(part) if is_limited else NOTATABLE_PITCH_RANGE
+    lowest_pitch, highest_pitch = get_writable_range(part)
     if not lowest_pitch <= pitch_midi <= highest_pitch:
         message = f"pitchMidi={pitch_midi} is outside the range {lowest_pitch} to {highest_pitch} of partId={part.id}"
         raise EngineError(EngineErrorCode.INVALID_EDIT, message)
+
+
+def validate_note_id(note_id: str, revision: Revision) -> None:
+    if any(note.id == note_id for holder in revision.notes for note in holder.omitted_notes):
+        raise EngineError(EngineErrorCode.INVALID_EDIT, f"id={note_id!r} is a note that the score omits")
 
 
 def build_empty_note(operation: PutNote) -> Note:

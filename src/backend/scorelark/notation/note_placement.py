@@ -36,16 +36,20 @@ def place_note(
     is_resized = previous_note is not None and not is_moved and previous_note.end_tick != end_tick
     if instrument.is_drums or (previous_note is not None and not is_moved and not is_resized):
         return [note]
-    overlapping_notes = [
-        other
-        for other in part_notes
-        if other.staff == note.staff and other.start_tick < end_tick and start_tick < other.end_tick
-    ]
+    overlapping_notes = list_overlapping_notes(note, part_notes)
     if not is_multi_voice(instrument):
         return trim_overlaps(replace(note, voice=1), overlapping_notes, revision, can_delay_next=is_resized)
     if is_moved:
         return trim_overlaps(note, overlapping_notes, revision, can_delay_next=False)
     return [replace(note, voice=choose_free_voice(note, overlapping_notes))]
+
+
+def list_overlapping_notes(note: Note, part_notes: list[Note]) -> list[Note]:
+    return [
+        other
+        for other in part_notes
+        if other.staff == note.staff and other.start_tick < note.end_tick and note.start_tick < other.end_tick
+    ]
 
 
 def snap_tick(tick: int, min_tick: int, part_notes: list[Note], revision: Revision) -> int:
@@ -98,6 +102,8 @@ def move_note(note: Note, start_tick: int, end_tick: int, revision: Revision) ->
         duration_ticks=end_tick - start_tick,
         start_sec=start_sec,
         duration_sec=duration_sec,
+        has_edited_start=note.has_edited_start or start_tick != note.start_tick,
+        has_edited_end=True,
     )
 
 

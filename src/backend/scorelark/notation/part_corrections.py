@@ -7,9 +7,8 @@ from scorelark.domain.errors import EngineError, EngineErrorCode
 from scorelark.domain.fretboard import get_part_fretboard
 from scorelark.domain.instruments import INSTRUMENTS, Family, Instrument
 from scorelark.domain.operations import MergeParts, RemovePart, SetInstrument, SetTuning
-from scorelark.domain.ranges import fit_to_range
 from scorelark.domain.revision import Note, Part, Revision
-from scorelark.notation.fingering import assign_strings
+from scorelark.notation.grouping import group_notes
 from scorelark.notation.measure_layout import replace_notes
 from scorelark.notation.parts import fit_pitches, fit_to_instrument, get_part, get_pitch_range, order_and_name_parts
 from scorelark.notation.rhythm import notate_part_rhythm
@@ -22,8 +21,10 @@ def set_tuning(revision: Revision, operation: SetTuning) -> Revision:
         raise EngineError(
             EngineErrorCode.INVALID_EDIT, f"instrument={part.instrument} of partId={part.id} has no frets"
         )
+    if (operation.tuning, operation.capo) == (part.tuning, part.capo):
+        return revision
     part = replace(part, tuning=operation.tuning, capo=operation.capo)
-    return replace_part(revision, part, fit_pitches(part, list_part_notes(revision, part.id)))
+    return replace_part(revision, part, fit_pitches(part, list_part_notes(revision, part.id), get_pitch_range(part)))
 
 
 def set_instrument(revision: Revision, operation: SetInstrument) -> Revision:
@@ -35,18 +36,24 @@ def set_instrument(revision: Revision, operation: SetInstrument) -> Revision:
     part, notes = replace(part, instrument=instrument.code, confidence=1.0), list_part_notes(revision, part.id)
     if instrument.family is not Family.KEYS:
         revision = remove_pedal_marks(revision, part.id)
+    if instrument is old_instrument:
+        return replace_part(revision, part, notes)
     if instrument.is_tab_capable and instrument.tuning == old_instrument.tuning:
-        # The same guitar with another sound keeps its tuning, capo and strings.
-        notes = fit_to_range(notes, get_pitch_range(part))
-        return replace_part(revision, part, assign_strings(notes, get_part_fretboard(part)))
+        # The same guitar with another sound keeps its tuning and capo, and its strings unless it has too few frets.
+        highest_fret = get_part_fretboard(part).highest_fret
+        if any(note.string_fret and note.string_fret.fret > highest_fret for note in notes):
+            notes = fit_pitches(part, notes, get_pitch_range(part))
+        return replace_part(revision, part, notes)
     part = replace(part, has_tab=instrument.is_tab_capable, tuning=instrument.tuning, capo=0)
-    if (instrument.staff_count, is_multi_voice(instrument)) == (
-        old_instrument.staff_count,
-        is_multi_voice(old_instrument),
-    ):
-        return replace_part(revision, part, fit_pitches(part, [replace(note, technique=None) for note in notes]))
+    if has_same_staves_and_voices(old_instrument, instrument):
+        notes = notes if part.has_tab else [replace(note, technique=None) for note in notes]
+        return replace_part(revision, part, fit_pitches(part, notes, get_pitch_range(part)))
     notes = fit_to_instrument(part, [replace(note, voice=1) for note in notes])
     return replace_part(revision, part, notate_part_rhythm(part, notes, revision))
+
+
+def has_same_staves_and_voices(first: Instrument, second: Instrument) -> bool:
+    return first.staff_count == second.staff_count and is_multi_voice(first) == is_multi_voice(second)
 
 
 def merge_parts(revision: Revision, operation: MergeParts) -> Revision:
@@ -55,9 +62,20 @@ def merge_parts(revision: Revision, operation: MergeParts) -> Revision:
         raise EngineError(EngineErrorCode.INVALID_EDIT, f"sourcePartId and targetPartId are both {source.id!r}")
     validate_compatibility(INSTRUMENTS[source.instrument], INSTRUMENTS[target.instrument])
     part = replace(target, source_part_ids=target.source_part_ids + source.source_part_ids)
-    notes = fit_to_instrument(part, list_part_notes(revision, source.id, target.id))
-    revision = remove_part(revision, RemovePart(part_id=source.id))
+    notes = merge_unisons(fit_to_instrument(part, list_part_notes(revision, source.id, target.id)))
+    revision = remove_part(transfer_pedal_marks(revision, source, target), RemovePart(part_id=source.id))
     return replace_part(revision, part, notate_part_rhythm(part, notes, revision))
+
+
+def merge_unisons(notes: Sequence[Note]) -> list[Note]:
+    """Reduce the notes that share a tick and a pitch to the longest, with the lyric of any of them."""
+    merged_notes = []
+    for unison in group_notes(notes, lambda note: (note.start_tick, note.pitch_midi)).values():
+        longest_note = max(unison, key=lambda note: note.duration_ticks)
+        lyric = next((note.lyric for note in (longest_note, *unison) if note.lyric), None)
+        omitted_notes = tuple(omitted_note for note in unison for omitted_note in note.omitted_notes)
+        merged_notes.append(replace(longest_note, lyric=lyric, omitted_notes=omitted_notes))
+    return merged_notes
 
 
 def remove_part(revision: Revision, operation: RemovePart) -> Revision:
@@ -79,6 +97,15 @@ def validate_compatibility(source: Instrument, target: Instrument) -> None:
 
 def list_part_notes(revision: Revision, *part_ids: str) -> list[Note]:
     return [note for note in revision.notes if note.part_id in part_ids]
+
+
+def transfer_pedal_marks(revision: Revision, source: Part, target: Part) -> Revision:
+    """Give the marks of `source` to `target`, if that is a keyboard without marks of its own."""
+    has_own_marks = any(mark.part_id == target.id for mark in revision.pedal_marks)
+    if has_own_marks or INSTRUMENTS[target.instrument].family is not Family.KEYS:
+        return revision
+    marks = [replace(mark, part_id=target.id) if mark.part_id == source.id else mark for mark in revision.pedal_marks]
+    return replace(revision, pedal_marks=tuple(marks))
 
 
 def remove_pedal_marks(revision: Revision, part_id: str) -> Revision:

@@ -81,7 +81,20 @@ def get_pitch_range(part: Part) -> tuple[int, int]:
     return get_part_fretboard(part).pitch_range if part.has_tab else INSTRUMENTS[part.instrument].pitch_range
 
 
-def fit_pitches(part: Part, notes: Sequence[Note]) -> list[Note]:
-    """Move the quantized `notes` into the range of `part`, and choose their strings afresh."""
-    notes = [replace(note, string_fret=None) for note in fit_to_range(notes, get_pitch_range(part))]
-    return assign_strings(notes, get_part_fretboard(part)) if part.has_tab else notes
+def get_writable_range(part: Part) -> tuple[int, int]:
+    """Allow any pitch of a piano, since players exceed the catalogue's ranges, except on frets and drums."""
+    is_limited = part.has_tab or INSTRUMENTS[part.instrument].is_drums
+    return get_pitch_range(part) if is_limited else INSTRUMENTS["piano"].pitch_range
+
+
+def fit_pitches(part: Part, notes: Sequence[Note], pitch_range: tuple[int, int]) -> list[Note]:
+    """Move the quantized `notes` of `part` into `pitch_range`, and choose their strings afresh."""
+    notes = [replace(note, string_fret=None) for note in fit_to_range(notes, pitch_range)]
+    if not part.has_tab:
+        return notes
+    fretboard = get_part_fretboard(part)
+    for pitch_midi in {note.pitch_midi for note in notes}:
+        if not fretboard.list_positions(pitch_midi):
+            message = f"pitchMidi={pitch_midi} has no fret with tuning={list(part.tuning)} and capo={part.capo}"
+            raise EngineError(EngineErrorCode.INVALID_EDIT, message)
+    return assign_strings(notes, fretboard)

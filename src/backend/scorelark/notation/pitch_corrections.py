@@ -10,7 +10,7 @@ from scorelark.domain.revision import KeyChange, Note, Revision
 from scorelark.domain.timeline import get_key
 from scorelark.notation.grouping import group_notes
 from scorelark.notation.measure_layout import sort_notes
-from scorelark.notation.parts import fit_pitches
+from scorelark.notation.parts import fit_pitches, get_writable_range
 from scorelark.notation.spelling import spell_chords, spell_notes
 
 
@@ -21,6 +21,9 @@ def set_key(revision: Revision, operation: SetKey) -> Revision:
 
 
 def transpose_score(revision: Revision, operation: Transpose) -> Revision:
+    if operation.semitones == 0:
+        return revision
+
     def get_fifths_offset(tick: int) -> int:
         key = get_key(revision, tick)
         return transpose_key(key, operation.semitones).fifths - key.fifths
@@ -32,7 +35,8 @@ def transpose_score(revision: Revision, operation: Transpose) -> Revision:
     notes_by_part = group_notes(revision.notes, lambda note: note.part_id)
     for part in revision.parts:
         if not INSTRUMENTS[part.instrument].is_drums:
-            notes_by_part[part.id] = fit_pitches(part, [transpose_note(note) for note in notes_by_part[part.id]])
+            transposed_notes = [transpose_note(note) for note in notes_by_part[part.id]]
+            notes_by_part[part.id] = fit_pitches(part, transposed_notes, get_writable_range(part))
     return replace(
         revision,
         notes=sort_notes(note for notes in notes_by_part.values() for note in notes),

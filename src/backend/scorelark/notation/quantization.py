@@ -52,6 +52,8 @@ LATE_ENTRY_COST = 1.5
 TUPLET_CHANGE_COST = 1.0
 CHORD_MERGE_COST = 2.0
 NOTE_LOSS_COST = 7.0
+EDITED_ONSET_COST_PER_SEC = 2000.0
+"""For the timing error of an onset that the user has set. It outweighs all other costs."""
 
 
 @dataclass(frozen=True)
@@ -64,6 +66,7 @@ class Candidates:
     errors_sec: FloatArray
     """Performed time minus the candidate's time."""
     deviations_sec: FloatArray
+    is_edited: NDArray[np.bool_]
     beat_ticks: int
 
 
@@ -81,8 +84,7 @@ def quantize_onsets(notes: Sequence[Note], revision: Revision, family: Family, m
     else:
         chords = list_performed_chords(notes)
     subdivisions = list_subdivisions(revision)
-    onsets_sec = [median(note.start_sec for note in chord) for chord in chords]
-    candidates = list_candidates(onsets_sec, subdivisions, revision, get_timing_deviation(family, revision.mode))
+    candidates = list_candidates(chords, subdivisions, revision, get_timing_deviation(family, revision.mode))
     merge_costs = np.array([compute_merge_cost(*pair, max_polyphony) for pair in pairwise(chords)])
     style = PlayingStyle(np.array([subdivision.probability for subdivision in subdivisions]))
     path = choose_candidates(candidates, subdivisions, merge_costs, style)
@@ -101,14 +103,26 @@ def get_timing_deviation(family: Family, mode: Mode) -> float:
 
 def compute_merge_cost(first_chord: list[Note], second_chord: list[Note], max_polyphony: int) -> float:
     """Return the cost of writing two consecutive onsets at the same tick. On a violin that invents a double stop."""
+    if get_written_ticks(first_chord) & get_written_ticks(second_chord):
+        return 0
     has_common_pitch = {note.pitch_midi for note in first_chord} & {note.pitch_midi for note in second_chord}
     return NOTE_LOSS_COST if max_polyphony <= 2 or has_common_pitch else CHORD_MERGE_COST
 
 
+def get_written_ticks(notes: list[Note]) -> set[int]:
+    """Return the start ticks of those `notes` that a correction notates again."""
+    return {note.start_tick for note in notes if note.duration_ticks}
+
+
 def list_candidates(
-    onsets_sec: list[float], subdivisions: list[Subdivision], revision: Revision, deviation_sec: float
+    chords: list[list[Note]], subdivisions: list[Subdivision], revision: Revision, deviation_sec: float
 ) -> Candidates:
     tempo_map, beat_ticks = TempoMap(revision.beats), get_beat_ticks(revision)
+    edited_onsets_sec = [[note.start_sec for note in chord if note.has_edited_start] for chord in chords]
+    onsets_sec = [
+        median(edited_times_sec or [note.start_sec for note in chord])
+        for chord, edited_times_sec in zip(chords, edited_onsets_sec, strict=True)
+    ]
     exact_ticks = np.array([tempo_map.convert_to_ticks(onset_sec) for onset_sec in onsets_sec])[:, None]
     subdivision_indices = np.tile(np.arange(len(subdivisions)).repeat(2), (len(onsets_sec), 1))
     slot_counts = np.array([subdivision.slot_count for subdivision in subdivisions])[subdivision_indices]
@@ -127,6 +141,7 @@ def list_candidates(
         ticks,
         errors_beats * beat_lengths_sec,
         np.broadcast_to(deviations_sec, ticks.shape),
+        np.broadcast_to([[bool(times_sec)] for times_sec in edited_onsets_sec], ticks.shape),
         beat_ticks,
     )
 
@@ -153,8 +168,8 @@ def choose_candidates(
     errors = (candidates.errors_sec - style.lag_sec) / (style.deviation_scale * candidates.deviations_sec)
     carried_errors = ERROR_CORRELATION * errors[:-1, :, None] * (intervals_ticks <= candidates.beat_ticks)
     transition_costs += compute_timing_costs(errors[1:, None, :] - carried_errors)
-    state_costs = np.zeros(errors.shape)
-    state_costs[0] = beat_costs[0] + compute_timing_costs(errors[0])
+    state_costs = EDITED_ONSET_COST_PER_SEC * np.abs(candidates.errors_sec) * candidates.is_edited
+    state_costs[0] += beat_costs[0] + compute_timing_costs(errors[0])
     return find_cheapest_path(state_costs, transition_costs)
 
 

@@ -39,7 +39,10 @@ def set_grid(revision: Revision, operation: SetGrid) -> Revision:
 
 
 def set_swing(revision: Revision, operation: SetSwing) -> Revision:
-    return apply_beat_grid(revision, replace(extract_beat_grid(revision), is_swing=operation.is_swing))
+    # The times of edited eighths were derived with the previous swing, so they are no longer exact.
+    notes = tuple(replace(note, has_edited_start=False, has_edited_end=False) for note in revision.notes)
+    beat_grid = replace(extract_beat_grid(revision), is_swing=operation.is_swing)
+    return apply_beat_grid(replace(revision, notes=notes), beat_grid)
 
 
 def get_main_time_signature(revision: Revision) -> TimeSignature:

@@ -1,20 +1,15 @@
 import pytest
 
 from scorelark.domain.errors import EngineError
-from scorelark.domain.operations import DeleteChord, DeleteNote, PutChord, PutNote
+from scorelark.domain.operations import DeleteChord, DeleteNote, PutChord
 from scorelark.notation.editing import apply_operations
+from tests.support.edits import edit_note
 from tests.support.factories import build_revision
 from tests.support.readers import format_lengths, format_onsets, list_string_frets, select_notes
 
 FLUTE_SCORE = build_revision({"flute": "C5:1 D5 E5 F5 G5:4"}, chords={0: "C"})
 PIANO_SCORE = build_revision({"piano": ["E5:2 G5", "C3:4"]})
 GUITAR_SCORE = build_revision({"acoustic_guitar": "E2+B2+E3:4"})
-
-
-def edit_note(revision, note_index, **changes):
-    note = revision.notes[note_index]
-    fields = {name: getattr(note, name) for name in ("id", "part_id", "pitch_midi", "start_tick", "duration_ticks")}
-    return apply_operations(revision, [PutNote(**(fields | changes))])
 
 
 def test_a_pitch_edit_respells_the_note():

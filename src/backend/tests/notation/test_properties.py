@@ -1,17 +1,26 @@
 """Invariants of any revision that transcription and editing can produce."""
 
+from contextlib import suppress
 from itertools import pairwise
 
-from hypothesis import given
+from hypothesis import assume, given
+from hypothesis import strategies as st
 
 from scorelark.domain.document import parse_revision, serialize_revision
+from scorelark.domain.errors import EngineError
 from scorelark.domain.instruments import INSTRUMENTS
+from scorelark.domain.operations import MergeParts, RemovePart
 from scorelark.domain.pitch import get_pitch_class
 from scorelark.domain.timeline import list_measures
+from scorelark.notation.editing import apply_operations
 from scorelark.notation.grouping import group_notes, list_written_chords
 from scorelark.notation.parts import get_part, get_pitch_range
 from scorelark.notation.subdivisions import get_beat_ticks
-from tests.support.strategies import draw_revision
+from tests.support.strategies import draw_correction, draw_revision
+
+
+def list_ids_and_lyrics(revision):
+    return sorted((note.id, note.lyric) for holder in revision.notes for note in (holder, *holder.omitted_notes))
 
 
 @given(draw_revision())
@@ -77,3 +86,17 @@ def test_transcribed_parts_respect_range_and_polyphony(revision):
 @given(draw_revision())
 def test_json_round_trip_keeps_the_revision(revision):
     assert parse_revision(serialize_revision(revision)) == revision
+
+
+@given(draw_revision(), st.data())
+def test_a_correction_keeps_every_note_and_lyric_either_written_or_omitted(revision, data):
+    correction = data.draw(draw_correction(revision))
+    assume(not isinstance(correction, RemovePart | MergeParts))
+
+    with suppress(EngineError):
+        assert list_ids_and_lyrics(apply_operations(revision, [correction])) == list_ids_and_lyrics(revision)
+
+
+@given(draw_revision())
+def test_note_ids_are_unique(revision):
+    assert len({note.id for note in revision.notes}) == len(revision.notes)

@@ -30,3 +30,7 @@ def format_spellings(notes):
 
 def list_string_frets(notes):
     return [(note.string_fret.string, note.string_fret.fret) for note in notes]
+
+
+def list_pitches(notes):
+    return [note.pitch_midi for note in notes]

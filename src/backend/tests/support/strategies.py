@@ -124,7 +124,8 @@ def draw_operation(draw, revision):
 @st.composite
 def draw_revision(draw, max_operation_count=5):
     """Notate a random performance and apply random operations, skipping those that the engine refuses."""
-    revision = notate_performance(draw(draw_performance()), TranscriptionOptions(Mode.MULTI))
+    mode = draw(st.sampled_from([Mode.MULTI, Mode.LEAD_SHEET]))
+    revision = notate_performance(draw(draw_performance()), TranscriptionOptions(mode))
     for _ in range(draw(st.integers(0, max_operation_count))):
         with suppress(EngineError):
             revision = apply_operations(revision, [draw(draw_operation(revision))])
