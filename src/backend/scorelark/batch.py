@@ -1,5 +1,7 @@
 """Transcription of local files into an output directory."""
 
+import re
+import traceback
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from functools import partial
@@ -16,6 +18,8 @@ from scorelark.domain.options import ExportFormat, ExportOptions, MidiTiming, Pa
 from scorelark.exporters.export import export_revision
 from scorelark.exporters.files import FILE_EXTENSIONS
 from scorelark.pipeline import transcribe_audio, write_stems
+
+STEM_FILE_PATTERN = re.compile(r"p\d+\.mp3")
 
 
 @dataclass(frozen=True)
@@ -42,11 +46,18 @@ def transcribe_batch(audio_files: Sequence[Path], options: TranscriptionOptions,
             with Progress(console=console, transient=True, disable=not console.is_terminal) as progress:
                 task_id = progress.add_task(escape(audio_file.name), total=1)
                 transcribe_file(audio_file, options, settings, partial(update_progress, progress, task_id))
-        except (EngineError, OSError) as error:
-            code = error.code if isinstance(error, EngineError) else "FILE_ERROR"
-            console.out(f"{audio_file}: {code}: {error}", highlight=False)
+        except Exception as error:  # noqa: BLE001
+            console.out(f"{audio_file}: {describe_error(error)}", highlight=False)
             failure_count += 1
     return failure_count
+
+
+def describe_error(error: Exception) -> str:
+    if isinstance(error, EngineError):
+        return f"{error.code}: {error}"
+    if isinstance(error, OSError):
+        return f"FILE_ERROR: {error}"
+    return f"INTERNAL_ERROR: {''.join(traceback.format_exception(error))}"
 
 
 def update_progress(progress: Progress, task_id: TaskID, fraction: float) -> None:
@@ -70,6 +81,12 @@ def transcribe_file(
         content = export_revision(result.revision, export_format, export_options)
         get_output_path(FILE_EXTENSIONS[export_format]).write_bytes(content)
     if settings.writes_stems:
-        for stale_file in get_output_path(".stems").glob("p[0-9]*.mp3"):
-            stale_file.unlink()
+        remove_previous_stems(get_output_path(".stems"))
         list(write_stems(samples, result, get_output_path(".stems")))
+
+
+def remove_previous_stems(stem_directory: Path) -> None:
+    """An earlier run may have found more parts."""
+    for path in stem_directory.glob("*.mp3"):
+        if STEM_FILE_PATTERN.fullmatch(path.name):
+            path.unlink()

@@ -45,7 +45,9 @@ def list_instruments() -> None:
 
 
 @main.command("transcribe")
-@click.argument("audio_files", metavar="FILE...", nargs=-1, required=True, type=click.Path(path_type=Path))
+@click.argument(
+    "audio_files", metavar="FILE...", nargs=-1, required=True, type=click.Path(readable=False, path_type=Path)
+)
 @click.option("--mode", required=True, type=ValueChoice(Mode))
 @click.option(
     "--instrument",

@@ -1,12 +1,12 @@
 """Decoding of untrusted audio files with FFmpeg."""
 
 import re
-import subprocess
 from collections.abc import Sequence
 from pathlib import Path
 
 import numpy as np
 
+from scorelark.audio.ffmpeg import FfmpegError, build_input_arguments, run_ffmpeg
 from scorelark.audio.samples import SAMPLE_RATE, StereoSamples, get_duration_sec
 from scorelark.domain.errors import EngineError, EngineErrorCode
 
@@ -14,7 +14,6 @@ MIN_DURATION_SEC = 3
 MAX_DURATION_SEC = 600
 DURATION_TOLERANCE_SEC = 0.5
 """Encoder padding and a recorder's stop latency make a 10 min file slightly longer than `MAX_DURATION_SEC`."""
-DECODE_TIMEOUT_SEC = 120
 
 # Playlist demuxers such as HLS and concat read the other files that they name, so none is allowed.
 AUDIO_DEMUXERS = ("mp3", "wav", "flac", "ogg", "aiff", "aac", "mov", "matroska")
@@ -32,18 +31,17 @@ def decode_audio(
     The duration limits apply to the decoded samples, because the header of a VBR or truncated file is unreliable.
     """
     max_duration_sec = min(MAX_DURATION_SEC + 1, np.inf if end_sec is None else max(0, end_sec - start_sec))
-    command = ["ffmpeg", "-nostdin", "-v", "error", "-protocol_whitelist", "file"]
-    command += ["-format_whitelist", ",".join(demuxers), "-i", f"file:{audio_file}", "-map", "0:a:0"]
-    command += ["-ss", f"{start_sec:.6f}", "-t", f"{max_duration_sec:.6f}"]
-    command += ["-ac", "2", "-ar", str(SAMPLE_RATE), "-f", "f32le", "-"]
-    result = subprocess.run(command, capture_output=True, timeout=DECODE_TIMEOUT_SEC, check=False)
-    if result.returncode != 0:
-        match = REJECTED_DEMUXER_PATTERN.search(result.stderr.decode(errors="replace"))
+    arguments = [*build_input_arguments(audio_file, demuxers), "-map", "0:a:0"]
+    arguments += ["-ss", f"{start_sec:.6f}", "-t", f"{max_duration_sec:.6f}"]
+    try:
+        content = run_ffmpeg([*arguments, "-ac", "2", "-ar", str(SAMPLE_RATE), "-f", "f32le", "-"])
+    except FfmpegError as error:
+        match = REJECTED_DEMUXER_PATTERN.search(str(error))
         raise EngineError(
             EngineErrorCode.UNSUPPORTED_FORMAT,
             f"format={match[1] if match else 'unknown'} is not decodable audio of formats={','.join(demuxers)}",
-        )
-    samples = np.nan_to_num(np.frombuffer(result.stdout, np.float32), posinf=1, neginf=-1).reshape(-1, 2)
+        ) from error
+    samples = np.nan_to_num(np.frombuffer(content, np.float32), posinf=1, neginf=-1).reshape(-1, 2)
     validate_duration(get_duration_sec(samples))
     return samples[: MAX_DURATION_SEC * SAMPLE_RATE]
 

@@ -1,16 +1,15 @@
 """Measuring and mixing of audio files. FFmpeg streams them, so the web process never holds their samples."""
 
 import csv
-import subprocess
 from collections.abc import Sequence
 from dataclasses import dataclass
 from pathlib import Path
 
 from scorelark.audio.decoding import MAX_DURATION_SEC, MIN_DURATION_SEC, decode_audio, validate_duration
+from scorelark.audio.encoding import build_mp3_arguments
+from scorelark.audio.ffmpeg import build_input_arguments, run_ffmpeg
 from scorelark.audio.samples import SAMPLE_RATE
 from scorelark.server.concurrency import ConcurrencyLimit
-
-FFMPEG_TIMEOUT_SEC = 300
 
 measuring_limit = ConcurrencyLimit("audio measuring", slot_count=4)
 mixing_limit = ConcurrencyLimit("audio mixing", slot_count=4)
@@ -35,15 +34,8 @@ def measure_audio(span: AudioSpan) -> AudioProperties:
     """Count the decoded samples of `span`. Raises `EngineError` if its format or its duration is not allowed."""
     # Decoding the first seconds rejects another format with the same error as the engine.
     decode_audio(span.file, span.demuxers, span.start_sec, span.start_sec + MIN_DURATION_SEC + 1)
-    arguments = [
-        *build_input_arguments(span),
-        "-map",
-        "0:a:0",
-        "-ss",
-        f"{span.start_sec:f}",
-        "-to",
-        f"{span.end_sec:f}",
-    ]
+    arguments = [*build_input_arguments(span.file, span.demuxers), "-map", "0:a:0"]
+    arguments += ["-ss", f"{span.start_sec:f}", "-to", f"{span.end_sec:f}"]
     # `framecrc` prints "#name: value" headers, then one row per packet. In 8-bit mono a byte is a sample.
     lines = run_ffmpeg([*arguments, "-ac", "1", "-c:a", "pcm_u8", "-f", "framecrc", "-"]).decode().splitlines()
     headers = dict(line.split(": ", 1) for line in lines if line.startswith("#"))
@@ -60,7 +52,7 @@ def mix_to_mp3(added_spans: Sequence[AudioSpan], subtracted_spans: Sequence[Audi
     gains = [1] * len(added_spans) + [-1] * len(subtracted_spans)
     arguments, filters, labels = [], [], ""
     for index, span in enumerate([*added_spans, *subtracted_spans]):
-        arguments += build_input_arguments(span)
+        arguments += build_input_arguments(span.file, span.demuxers)
         filters.append(
             f"[{index}:a:0]atrim={span.start_sec:f}:{span.end_sec:f},asetpts=PTS-{span.start_sec:f}/TB,"
             f"aformat=flt:{SAMPLE_RATE}:stereo,volume={gains[index]}[input{index}]"
@@ -68,13 +60,4 @@ def mix_to_mp3(added_spans: Sequence[AudioSpan], subtracted_spans: Sequence[Audi
         labels += f"[input{index}]"
     filters.append(f"{labels}amix=inputs={len(gains)}:duration=first:normalize=0")
     arguments += ["-filter_complex", ";".join(filters), "-map_metadata", "-1", "-vn"]
-    run_ffmpeg([*arguments, "-b:a", "160k", "-compression_level", "7", "-f", "mp3", f"file:{output_file}"])
-
-
-def build_input_arguments(span: AudioSpan) -> list[str]:
-    return ["-protocol_whitelist", "file", "-format_whitelist", ",".join(span.demuxers), "-i", f"file:{span.file}"]
-
-
-def run_ffmpeg(arguments: Sequence[str]) -> bytes:
-    command = ["ffmpeg", "-nostdin", "-v", "error", *arguments]
-    return subprocess.run(command, capture_output=True, timeout=FFMPEG_TIMEOUT_SEC, check=True).stdout
+    run_ffmpeg([*arguments, *build_mp3_arguments(output_file)])

@@ -1,6 +1,5 @@
 """The API's error codes, and the conversion of any exception to one."""
 
-import errno
 from enum import StrEnum
 from http import HTTPStatus
 
@@ -10,12 +9,12 @@ import structlog
 from apiflask import APIFlask, HTTPError
 from flask import Response, jsonify
 
+from scorelark.audio.ffmpeg import DISK_FULL_ERRNOS
 from scorelark.domain.errors import EngineError
 from scorelark.server.schemas import ResponseModel
 
 logger = structlog.get_logger(__name__)
 
-STORAGE_FULL_ERRNOS = (errno.ENOSPC, errno.EDQUOT, errno.EFBIG)
 UNAVAILABILITY_ERRORS = (
     kombu.exceptions.OperationalError,
     sqlalchemy.exc.OperationalError,
@@ -106,7 +105,7 @@ def convert_to_api_error(error: Exception) -> ApiError:
     if isinstance(error, EngineError):
         return ApiError(ErrorCode(error.code), str(error))
     logger.error("unexpected_error", exc_info=error)
-    if isinstance(error, OSError) and error.errno in STORAGE_FULL_ERRNOS:
+    if isinstance(error, OSError) and error.errno in DISK_FULL_ERRNOS:
         return ApiError(ErrorCode.STORAGE_FULL, "the storage directory has no free space")
     if isinstance(error, UNAVAILABILITY_ERRORS):
         return ApiError(ErrorCode.SERVICE_UNAVAILABLE, "the database or the task queue is unavailable")

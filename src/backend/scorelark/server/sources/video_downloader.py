@@ -13,6 +13,7 @@ from typing import Protocol
 import structlog
 from pydantic import BaseModel, ValidationError
 
+from scorelark.audio.ffmpeg import check_disk_not_full
 from scorelark.audio.samples import SAMPLE_RATE
 from scorelark.server.concurrency import ConcurrencyLimit
 from scorelark.server.errors import ApiError, ErrorCode
@@ -79,6 +80,7 @@ class YtDlpDownloader:
         except subprocess.TimeoutExpired as error:
             raise ApiError(ErrorCode.SOURCE_UNAVAILABLE, f"videoUrl={url} exceeded timeoutSec={timeout_sec}") from error
         except subprocess.CalledProcessError as error:
+            check_disk_not_full(error.stderr)
             logger.warning("video_unavailable", reason=error.stderr.strip().rpartition("\n")[2])
             raise ApiError(ErrorCode.SOURCE_UNAVAILABLE, f"videoUrl={url} is private, blocked or missing") from error
 

@@ -53,6 +53,14 @@ def test_repeated_last_chunk_gets_the_same_response(client, source_id, content):
     assert put_chunk(client, source_id, content).json == put_chunk(client, source_id, content).json
 
 
+@pytest.mark.parametrize("script", ["kill -KILL $$", "exit 255"], ids=["SIGKILL", "SIGTERM"])
+def test_upload_survives_an_interruption_of_its_validation(client, source_id, content, replace_ffmpeg, script):
+    with replace_ffmpeg(script):
+        put_chunk(client, source_id, content)
+
+    assert put_chunk(client, source_id, content).json.get("status") == "ready"
+
+
 def test_concurrent_copies_of_a_chunk_are_harmless(client, source_id, content):
     responses = run_concurrently(lambda: put_chunk(client, source_id, content), 3)
 

@@ -89,7 +89,7 @@ def test_rejected_file_is_not_kept(client):
     assert list_stored_files() == []
 
 
-def test_rejected_file_fails_the_waiting_transcription_for_good(client):
+def test_rejected_file_fails_the_waiting_transcription_permanently(client):
     source_id = create_upload(client, b"not audio")
     path = f"/transcriptions/{post_transcription(client, source_id).json['id']}"
 
