@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from statistics import mean
 
-from scorelark.domain.instruments import INSTRUMENTS, Family, Instrument, Mode
+from scorelark.domain.instruments import INSTRUMENTS, SINGLE_PART_MODES, Family, Instrument
 from scorelark.domain.options import TranscriptionOptions
 from scorelark.domain.revision import Part, StringFret
 
@@ -59,7 +59,7 @@ def get_part_fretboard(part: Part) -> Fretboard:
 def build_fretboard(instrument: Instrument, options: TranscriptionOptions) -> Fretboard:
     """Apply the user's tuning and capo. In a band, the tuning goes by register and the bass has no capo."""
     tuning, capo = options.tuning or instrument.tuning, options.capo
-    if options.mode not in (Mode.SINGLE, Mode.ARRANGEMENT, Mode.LEAD_SHEET):
+    if options.mode not in SINGLE_PART_MODES:
         if abs(mean(tuning) - mean(instrument.tuning)) > MAX_TUNING_OFFSET_SEMITONES:
             tuning = instrument.tuning
         if instrument.family is Family.BASS:

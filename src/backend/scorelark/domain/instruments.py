@@ -37,6 +37,7 @@ class Clef(StrEnum):
     PERCUSSION = "percussion"
 
 
+SINGLE_PART_MODES = frozenset({Mode.SINGLE, Mode.ARRANGEMENT, Mode.LEAD_SHEET})
 ROCK_INSTRUMENT_CODES = frozenset({"acoustic_guitar", "electric_guitar", "bass_guitar", "drums", "vocals"})
 
 

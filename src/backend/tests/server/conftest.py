@@ -28,7 +28,7 @@ def create_database(request, tmp_path_factory):
     if request.param == "sqlite":
         yield lambda: f"sqlite:///{tmp_path_factory.mktemp('database')}/test.sqlite3"
         return
-    server_url = os.environ.get("TEST_DATABASE_URL") or pytest.skip("TEST_DATABASE_URL is not set")
+    server_url = os.environ.get("TEST_DATABASE_URL") or pytest.fail("TEST_DATABASE_URL is not set")
     engine = sa.create_engine(normalize_database_url(server_url), isolation_level="AUTOCOMMIT")
     schema_names = []
     with engine.connect() as connection:

@@ -50,8 +50,7 @@ def format_full_name(layout: PartLayout) -> str:
 def format_abbreviation(layout: PartLayout) -> str:
     """Return the short label, with the number that tells two parts of one instrument apart."""
     last_word = layout.part.display_name.rpartition(" ")[2]
-    is_number = last_word.isdigit() or set(last_word) <= set("IVX")
-    return f"{layout.instrument.abbreviation} {last_word}" if is_number else layout.instrument.abbreviation
+    return f"{layout.instrument.abbreviation} {last_word}" if last_word.isdigit() else layout.instrument.abbreviation
 
 
 def format_tuning(part: Part) -> str:

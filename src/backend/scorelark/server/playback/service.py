@@ -16,7 +16,9 @@ from scorelark.server.transcriptions.models import Transcription
 def prepare_original(transcription: Transcription) -> Path:
     if transcription.source.sample_rate is None:
         raise ApiError(ErrorCode.FILE_NOT_READY, f"sourceId={transcription.source_id} has no complete audio file")
-    return prepare_mix(f"{transcription.directory_key}/original.mp3", [transcription.audio_span])
+    # A retry under another plan changes `is_demo`, and with it the length.
+    file_name = "original-demo.mp3" if transcription.is_demo else "original.mp3"
+    return prepare_mix(f"{transcription.directory_key}/{file_name}", [transcription.audio_span])
 
 
 def prepare_stem(transcription: Transcription, part_id: str) -> Path:

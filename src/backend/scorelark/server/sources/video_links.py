@@ -8,7 +8,8 @@ from dataclasses import dataclass
 
 from scorelark.server.errors import ApiError, ErrorCode
 
-LINK_START = r"""(?:^|(?<=[\s<("'“]))(?:https?://)?(?:(?:www|m|music)\.)?"""
+LINK_START = r"(?<![\w./@=?#&%-])(?:https?://)?(?:(?:www|m|music)\.)?"
+"""Matches anywhere except inside a word or another URL."""
 START_TIME_PATTERN = re.compile(r"[?&#](?:t|start)=(?:(\d{1,2})h)?(?:(\d{1,4})m)?(\d{1,5})?", re.ASCII)
 
 
@@ -29,10 +30,14 @@ VIDEO_HOSTS = (
     ),
     VideoHost(
         "vimeo",
-        r"(?:player\.vimeo\.com/video/|vimeo\.com/(?:channels/[\w-]+/)?)(\d+(?:/[\da-f]{10})?)\b",
+        r"(?:player\.vimeo\.com/video/|vimeo\.com/(?:channels/[\w-]+/|groups/[\w-]+/videos/)?)(\d+(?:/[\da-f]{10})?)\b",
         "https://vimeo.com/{}",
     ),
-    VideoHost("dailymotion", r"(?:dai\.ly/|dailymotion\.com/video/)([a-z\d]+)", "https://www.dailymotion.com/video/{}"),
+    VideoHost(
+        "dailymotion",
+        r"(?:dai\.ly/|dailymotion\.com/(?:embed/)?video/)([a-z\d]+)",
+        "https://www.dailymotion.com/video/{}",
+    ),
     VideoHost("tiktok", r"tiktok\.com/(@[\w.]+/video/\d+)", "https://www.tiktok.com/{}"),
     VideoHost("vm.tiktok", r"(?:v[mt]\.tiktok\.com|tiktok\.com/t)/(\w+)", "https://vm.tiktok.com/{}"),
 )

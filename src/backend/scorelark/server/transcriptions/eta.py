@@ -3,7 +3,7 @@
 from datetime import datetime
 from math import ceil
 
-from scorelark.domain.instruments import Mode
+from scorelark.domain.instruments import SINGLE_PART_MODES
 from scorelark.domain.options import TranscriptionOptions
 from scorelark.server.database import get_current_time
 
@@ -11,7 +11,6 @@ BASE_ESTIMATE_SEC = 15
 ESTIMATE_SEC_PER_PART_SECOND = 0.5
 TYPICAL_DURATION_SEC = 180
 TYPICAL_PART_COUNT = 4
-SINGLE_PART_MODES = (Mode.SINGLE, Mode.ARRANGEMENT, Mode.LEAD_SHEET)
 
 
 def estimate_processing_sec(duration_sec: float | None, options: TranscriptionOptions) -> int:

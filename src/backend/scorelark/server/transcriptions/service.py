@@ -5,6 +5,7 @@ from uuid import UUID
 import sqlalchemy as sa
 
 from scorelark.audio.decoding import MIN_DURATION_SEC
+from scorelark.domain.instruments import SINGLE_PART_MODES, Mode
 from scorelark.server import storage
 from scorelark.server.accounts.locking import begin_user_write
 from scorelark.server.accounts.models import Plan
@@ -19,6 +20,7 @@ from scorelark.server.transcriptions.queries import get_owned_transcription
 from scorelark.server.transcriptions.schemas import CreateTranscriptionRequest, RerunTranscriptionRequest
 
 MODE_SPECIFIC_FIELDS = {"requested_instruments", "auto_detect"}
+INSTRUMENT_SPECIFIC_FIELDS = {"tuning", "capo"}
 
 
 def create_transcription(user_id: UUID, request: CreateTranscriptionRequest) -> Transcription:
@@ -58,10 +60,20 @@ def rerun_transcription(user_id: UUID, transcription_id: UUID, request: RerunTra
     original = get_owned_transcription(user_id, transcription_id)
     mode = request.mode or original.mode
     original_request = CreateTranscriptionRequest.model_validate(original, from_attributes=True)
-    fields = original_request.model_dump(exclude=MODE_SPECIFIC_FIELDS if mode is not original.mode else None)
+    fields = original_request.model_dump(exclude=select_reset_fields(original, mode, request))
     fields |= request.model_dump(exclude_unset=True)
     fields |= {"mode": mode, "title": request.title or original.title, "idempotencyKey": request.idempotency_key}
     return create_transcription(user_id, CreateTranscriptionRequest.model_validate(fields))
+
+
+def select_reset_fields(original: Transcription, mode: Mode, request: RerunTranscriptionRequest) -> set[str]:
+    """Return the fields of `original` that a re-run in `mode` does not inherit."""
+    reset_fields = set() if mode is original.mode else MODE_SPECIFIC_FIELDS
+    keeps_instruments = request.requested_instruments in ([], original.requested_instruments)
+    # In a band, a tuning applies only to the parts whose register it suits. A single part would get any.
+    if mode in SINGLE_PART_MODES and not keeps_instruments:
+        return reset_fields | INSTRUMENT_SPECIFIC_FIELDS
+    return reset_fields
 
 
 def retry_transcription(user_id: UUID, transcription_id: UUID) -> Transcription:

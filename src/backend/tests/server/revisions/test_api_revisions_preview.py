@@ -1,5 +1,8 @@
 """POST /transcriptions/{id}/revisions/preview"""
 
+from unittest.mock import Mock
+
+from scorelark.server.revisions import edits
 from tests.server.support.api import post_edit
 from tests.server.support.database import count_rows_by_table, list_stored_files
 from tests.server.support.factories import build_duet_revision
@@ -65,6 +68,24 @@ def test_preview_still_works_after_another_device_has_saved(client, transcriptio
     post_edit(client, transcription, TRANSPOSE_UP_A_TONE)
 
     assert get_preview(client, transcription, build_put_note(pitchMidi=73)) == expected_preview
+
+
+def test_preview_applies_only_the_operations_that_the_previous_one_lacked(client, transcription, monkeypatch):
+    operations = [build_put_note(pitchMidi=pitch) for pitch in (73, 74, 75)]
+    get_preview(client, transcription, *operations[:2])
+    monkeypatch.setattr(edits, "apply_operations", Mock(wraps=edits.apply_operations))
+
+    get_preview(client, transcription, *operations)
+
+    assert [len(call.args[1]) for call in edits.apply_operations.call_args_list] == [1]
+
+
+def test_preview_after_an_undo_lacks_the_undone_operation(client, transcription):
+    get_preview(client, transcription, build_put_note(id="undone"))
+
+    preview = get_preview(client, transcription, build_put_note(id="added"))
+
+    assert [note["id"] for note in preview["changedNotes"]] == ["added"]
 
 
 def test_preview_stores_nothing(client, transcription):

@@ -1,7 +1,11 @@
 """POST /transcriptions/{id}/rerun"""
 
+import pytest
+
 from tests.server.support.api import get_error
 from tests.server.support.factories import ReadyTranscriptionFactory, TranscriptionFactory
+
+DROP_D_TUNING = [64, 59, 55, 50, 45, 38]
 
 
 def post_rerun(client, transcription, **fields):
@@ -36,6 +40,23 @@ def test_another_mode_resets_the_instruments(client, transcription):
     rerun = post_rerun(client, transcription, mode="rock").json
 
     assert (rerun["mode"], rerun["requestedInstruments"], rerun["autoDetect"]) == ("rock", [], True)
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_tuning", "expected_capo"),
+    [
+        ({"requestedInstruments": ["bass_guitar"]}, [], 0),
+        ({"mode": "arrangement", "requestedInstruments": ["ukulele"]}, [], 0),
+        ({"mode": "arrangement", "requestedInstruments": ["acoustic_guitar"]}, DROP_D_TUNING, 2),
+        ({"mode": "rock"}, DROP_D_TUNING, 2),
+    ],
+)
+def test_a_guitars_tuning_is_not_passed_to_another_instrument(client, user, fields, expected_tuning, expected_capo):
+    original = TranscriptionFactory(user=user, requested_instruments=["acoustic_guitar"], tuning=DROP_D_TUNING, capo=2)
+
+    rerun = post_rerun(client, original, **fields).json
+
+    assert (rerun["tuning"], rerun["capo"]) == (expected_tuning, expected_capo)
 
 
 def test_rerun_validates_the_new_options(client, transcription):
