@@ -17,7 +17,7 @@ def test_songs_of_the_evaluated_composer_are_excluded():
 
 
 def test_a_lead_sheet_and_its_arrangements_share_a_split():
-    titles = [f"tune_{number}" for number in range(50)]
+    titles = [f"tune_{number}" for number in range(200)]
 
     sheet_splits = assign_splits({f"lead_sheets/{title}.mid": b"" for title in titles})
     band_splits = assign_splits({f"band_arrangements/{title}__rock.mid": b"" for title in titles})
