@@ -51,6 +51,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
     >
       <Logo size={56} />
       <Headline align="center" title={t('paywall.title')} message={t('paywall.intro')} />
+      <PlanPicker selectedPlanId={selectedPlanId} onSelect={setSelectedPlanId} />
       <FeatureList
         features={[
           { icon: Music, text: t('paywall.benefits.length') },
@@ -59,7 +60,6 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
           { icon: Share2, text: t('paywall.benefits.share') },
         ]}
       />
-      <PlanPicker selectedPlanId={selectedPlanId} onSelect={setSelectedPlanId} />
       <AppText variant="caption" color="textMuted" align="center">
         {t('paywall.terms')}
       </AppText>

@@ -16,6 +16,7 @@ import { StatusBadge } from './StatusBadge'
 import { SwipeableRow, type SwipeAction } from './SwipeableRow'
 
 const SOURCE_ICONS = { recording: Mic, upload: FileMusic, videoLink: Link }
+const NO_BREAK_SPACE = '\u00a0'
 
 export type EntryAction = 'rename' | 'delete'
 
@@ -81,7 +82,7 @@ function EntrySummary({ entry }: { entry: SongbookEntry }) {
           </View>
         </View>
         <AppText variant="secondary" color="textMuted">
-          {details.filter(Boolean).join(' · ')}
+          {details.flatMap((detail) => detail?.replaceAll(' ', NO_BREAK_SPACE) ?? []).join(' · ')}
         </AppText>
       </View>
     </View>

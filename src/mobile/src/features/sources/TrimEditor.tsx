@@ -20,6 +20,12 @@ export function TrimEditor({ form, durationSec }: { form: VideoLinkForm; duratio
   return (
     <Section title={t('source.trim')}>
       <Card style={styles.card}>
+        <FieldError message={form.trimError} />
+        {!form.trimError && (
+          <AppText variant="secondary" color="textMuted" isTabular>
+            {t('source.trimSummary', { duration: formatClock(trim.endSec - trim.startSec) })}
+          </AppText>
+        )}
         <RangeSlider
           min={0}
           max={durationSec}
@@ -40,12 +46,6 @@ export function TrimEditor({ form, durationSec }: { form: VideoLinkForm; duratio
             onChangeText={form.setEndText}
           />
         </View>
-        <FieldError message={form.trimError} />
-        {!form.trimError && (
-          <AppText variant="secondary" color="textMuted" isTabular>
-            {t('source.trimSummary', { duration: formatClock(trim.endSec - trim.startSec) })}
-          </AppText>
-        )}
       </Card>
     </Section>
   )
@@ -66,7 +66,7 @@ function TimeField(fieldProps: FieldProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingTop: spacing.sm },
+  card: { gap: spacing.xs },
   fields: { flexDirection: 'row', gap: spacing.md },
   field: { flex: 1 },
 })
