@@ -34,11 +34,12 @@ def adapt_bass_line(
 
 
 def keep_one_note_per_beat(line: Sequence[GridNote]) -> list[GridNote]:
-    """Keep the notes that sound on a beat. An anticipation moves to the beat that it anticipates."""
-    notes = []
+    """An anticipation moves to the next beat. Any other off-beat note moves back to its beat, if that is silent."""
+    notes: list[GridNote] = []
     for note in line:
         start_step, end_step = (step + -step % STEPS_PER_BEAT for step in (note.start_step, note.end_step))
-        if start_step < end_step:
+        start_step = min(start_step, end_step - STEPS_PER_BEAT)
+        if not notes or notes[-1].end_step <= start_step:
             notes.append(replace(note, start_step=start_step, end_step=end_step))
     return notes
 

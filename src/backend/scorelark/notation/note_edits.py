@@ -10,7 +10,7 @@ from scorelark.domain.operations import DeleteNote, PutNote
 from scorelark.domain.pitch import get_pitch_class
 from scorelark.domain.revision import Note, Part, Revision
 from scorelark.notation.measure_layout import replace_notes
-from scorelark.notation.note_placement import place_note
+from scorelark.notation.note_placement import list_overlapping_notes, place_note
 from scorelark.notation.omitted_notes import list_omitted_notes, set_omitted_notes
 from scorelark.notation.parts import get_part, get_writable_range
 from scorelark.notation.spelling import choose_spelling
@@ -48,8 +48,8 @@ def put_note(revision: Revision, operation: PutNote) -> Revision:
     note = replace(note, spelling=choose_edited_spelling(note, operation, revision))
     notes_by_id |= {changed_note.id: changed_note for changed_note in trimmed_notes}
     if part.has_tab:
-        chord = [notes_by_id[other.id] for other in part_notes if other.start_tick == note.start_tick]
-        notes_by_id |= {member.id: member for member in choose_strings(note, chord, operation.string, part)}
+        overlapping_notes = list_overlapping_notes(note, [notes_by_id[other.id] for other in part_notes])
+        notes_by_id |= {member.id: member for member in choose_strings(note, overlapping_notes, operation.string, part)}
     else:
         notes_by_id[note.id] = replace(note, string_fret=None)
     return replace_notes(revision, notes_by_id.values())
@@ -97,8 +97,10 @@ def choose_edited_spelling(note: Note, operation: PutNote, revision: Revision) -
     return choose_spelling(note, revision)
 
 
-def choose_strings(note: Note, other_notes: list[Note], requested_string: int | None, part: Part) -> list[Note]:
-    """Finger the chord of `note` and `other_notes`, moving the others only to free a string for `note`."""
+def choose_strings(note: Note, overlapping_notes: list[Note], requested_string: int | None, part: Part) -> list[Note]:
+    """Finger the chord of `note`, moving its other notes only to free a string, and avoiding strings that sound."""
+    other_notes = [other for other in overlapping_notes if other.start_tick == note.start_tick]
+    sounding_strings = {other.string_fret.string for other in overlapping_notes if other.string_fret}
     fretboard, chord = get_part_fretboard(part), [note, *other_notes]
     shapes = fretboard.list_shapes([member.pitch_midi for member in chord], fretboard.fret_count)
     if not shapes:
@@ -107,9 +109,10 @@ def choose_strings(note: Note, other_notes: list[Note], requested_string: int | 
     current_frets = [member.string_fret.fret for member in chord if member.string_fret]
     hand_fret = mean(current_frets or [0])
 
-    def rank_shape(shape: ChordShape) -> tuple[bool, int, float]:
+    def rank_shape(shape: ChordShape) -> tuple[bool, int, bool, float]:
         moved_count = sum(other.string_fret != position for other, position in zip(other_notes, shape[1:], strict=True))
-        return shape[0].string != requested_string, moved_count, abs(shape[0].fret - hand_fret)
+        string, fret = shape[0].string, shape[0].fret
+        return string != requested_string, moved_count, string in sounding_strings, abs(fret - hand_fret)
 
     best_shape = min(shapes, key=rank_shape)
     return [replace(member, string_fret=position) for member, position in zip(chord, best_shape, strict=True)]

@@ -40,10 +40,6 @@ def parse_pitches(names):
     return [parse_pitch(name) for name in names.split()]
 
 
-def list_pitches(notes):
-    return [note.pitch_midi for note in notes]
-
-
 def select_measure(revision, index):
     measure_ticks = revision.meter_changes[0].time_signature.measure_ticks
     return [note for note in revision.notes if note.start_tick // measure_ticks == index]

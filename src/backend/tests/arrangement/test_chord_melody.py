@@ -4,7 +4,8 @@ from scorelark.arrangement.fretting_hand import is_playable
 from scorelark.domain.fretboard import MAX_FRET_SPAN, compute_fret_span
 from scorelark.domain.options import Difficulty
 from scorelark.notation.grouping import list_written_chords
-from tests.arrangement.songs import arrange_song, build_sung_tune, list_pitches, parse_pitches, select_measure
+from tests.arrangement.songs import arrange_song, build_sung_tune, parse_pitches, select_measure
+from tests.support.readers import list_pitches
 
 SETUPS = [
     ("acoustic_guitar", {}),

@@ -6,10 +6,10 @@ from tests.arrangement.songs import (
     arrange_song,
     build_song,
     build_sung_tune,
-    list_pitches,
     parse_pitches,
     select_measure,
 )
+from tests.support.readers import list_pitches
 
 
 def list_hand_chords(notes, staff):

@@ -4,7 +4,8 @@ from scorelark.arrangement.lead_sheet import build_lead_sheet
 from scorelark.domain.errors import EngineError, EngineErrorCode
 from scorelark.domain.instruments import Mode
 from scorelark.domain.options import TranscriptionOptions
-from tests.arrangement.songs import ROCK_BEAT, build_band_song, build_song, list_pitches, parse_pitches
+from tests.arrangement.songs import ROCK_BEAT, build_band_song, build_song, parse_pitches
+from tests.support.readers import list_pitches
 
 
 def build_sheet(performance, *instruments):

@@ -5,10 +5,10 @@ from tests.arrangement.songs import (
     arrange_song,
     build_song,
     build_sung_tune,
-    list_pitches,
     parse_pitches,
     select_measure,
 )
+from tests.support.readers import list_pitches
 
 ENDLESS_EIGHTHS = "C4:0.5 D4 E4 F4 G4 F4 E4 D4 " * 16
 

@@ -7,10 +7,10 @@ from tests.arrangement.songs import (
     build_band_song,
     build_song,
     build_sung_tune,
-    list_pitches,
     parse_pitches,
     select_measure,
 )
+from tests.support.readers import list_pitches
 
 TOM_FILL = "C2+F#2:0.5 F#2 D2+F#2 F#2 D3 D3 B2 G2 "
 
@@ -34,6 +34,12 @@ def test_an_easy_bass_line_has_no_off_beats():
     revision = arrange_song(build_band_song(), "bass_guitar", Difficulty.EASY)
 
     assert {note.start_tick % 480 for note in revision.notes} == {0}
+
+
+def test_an_easy_bass_line_keeps_an_off_beat_note_between_rests():
+    song = build_song({"bass_guitar": "C2:1 r:1.5 G2:0.25 r:1.25 " * 4})
+
+    assert list_pitches(arrange_song(song, "bass_guitar", Difficulty.EASY).notes) == parse_pitches("C2 G2") * 4
 
 
 def test_a_song_without_a_bass_gets_the_roots_of_its_chords():

@@ -77,6 +77,14 @@ def test_a_raised_guitar_note_stays_on_its_string():
     assert list_string_frets(edit_note(GUITAR_SCORE, 2, pitch_midi=53).notes) == [(6, 0), (5, 2), (4, 3)]
 
 
+def test_an_added_guitar_note_avoids_the_string_of_a_held_note():
+    held_revision = edit_note(build_revision({"acoustic_guitar": "G3:4"}), 0, string=3)
+
+    revision = edit_note(held_revision, 0, id="added", pitch_midi=57, start_tick=960, duration_ticks=480)
+
+    assert list_string_frets(revision.notes) == [(3, 0), (4, 7)]
+
+
 def test_a_requested_string_changes_the_fret():
     revision = build_revision({"acoustic_guitar": "E4:4"})
 
