@@ -1,7 +1,6 @@
-import type { Schemas } from '@scorelark/client-core'
+import type { Account, Transcription } from '@scorelark/client-core'
+import * as apiFactories from '@scorelark/client-core/dev/apiFactories'
 import { createRandomId } from '../createRandomId'
-
-export const PERIOD_END = '2099-02-01T12:00:00Z'
 
 let lastTimestampMs = 0
 
@@ -11,61 +10,28 @@ export function createTimestamp(): string {
   return new Date(lastTimestampMs).toISOString()
 }
 
-export function buildAccount(
-  overrides: Partial<Schemas['AccountResponse']> = {}
-): Schemas['AccountResponse'] {
-  const createdAt = createTimestamp()
-  const isPro = overrides.plan === 'pro'
-  const proUntil = isPro ? PERIOD_END : null
-  return {
+/** An account with a unique id, whose entitlement matches its plan. */
+export function buildAccount(fields: Partial<Account> = {}): Account {
+  const account = apiFactories.buildAccount({
     id: createRandomId(),
     email: 'musician@example.com',
-    createdAt,
-    plan: 'free',
-    proUntil,
-    entitlement: {
-      active: isPro,
-      productId: isPro ? 'scorelark_pro_yearly' : null,
-      expiresAt: proUntil,
-      checkedAt: createdAt,
-    },
-    usage: { usedSec: 0, limitSec: 7200, periodStart: createdAt, periodEnd: PERIOD_END },
-    browserUrl: 'https://scorelark.test/app/',
-    ...overrides,
-  }
+    ...fields,
+  })
+  return { ...account, entitlement: { ...account.entitlement, active: account.plan === 'pro' } }
 }
 
-export function buildTranscription(
-  overrides: Partial<Schemas['TranscriptionResponse']> = {}
-): Schemas['TranscriptionResponse'] {
+/** A ready transcription with a unique id. */
+export function buildTranscription(fields: Partial<Transcription> = {}): Transcription {
   const createdAt = createTimestamp()
-  return {
+  return apiFactories.buildTranscription({
     id: createRandomId(),
-    sourceId: createRandomId(),
-    sourceKind: 'upload',
     title: 'Ode to Joy',
-    mode: 'multi',
-    requestedInstruments: [],
-    autoDetect: true,
-    difficulty: 'medium',
-    tempoBpm: null,
-    timeSignature: null,
-    tuning: [],
-    capo: 0,
-    isDemo: false,
     status: 'ready',
     progress: 100,
-    etaSec: null,
-    errorCode: null,
-    isRetryable: false,
-    durationSec: 95,
-    sourceDurationSec: 95,
-    hasLowSampleRate: false,
     currentRevisionId: createRandomId(),
     currentRevisionNumber: 1,
-    parts: [],
     createdAt,
     updatedAt: createdAt,
-    ...overrides,
-  }
+    ...fields,
+  })
 }
