@@ -1,7 +1,7 @@
 """Names of chord roots and slash basses in a key."""
 
-from scorelark.domain.chord_symbols import QUALITY_INTERVALS, ChordSymbol, transpose_chord_symbol
-from scorelark.domain.pitch import Key, convert_fifths_to_name, find_nearest_fifths
+from scorelark.domain.chord_symbols import QUALITY_INTERVALS, ChordSymbol
+from scorelark.domain.pitch import Key, convert_fifths_to_name, find_nearest_fifths, get_alteration
 
 FIFTHS_BY_INTERVAL = {0: 0, 2: 2, 3: -3, 4: 4, 5: -1, 6: -6, 7: 1, 8: 8, 9: -9, 10: -2, 11: 5}
 """The position of each chord tone on the line of fifths, relative to the root."""
@@ -16,9 +16,10 @@ def spell_chord(root: int, quality: str, bass: int, key: Key) -> str:
     center_fifths = key.fifths + KEY_CENTER_FIFTHS[key.mode] - sum(tone_fifths[:3]) / 3
     root_fifths = simplify_fifths(find_nearest_fifths(root, center_fifths), key)
     bass_fifths = root_fifths + FIFTHS_BY_INTERVAL[(bass - root) % 12]
+    if abs(get_alteration(convert_fifths_to_name(bass_fifths))) > 1:
+        bass_fifths = simplify_fifths(bass_fifths, key)
     bass_name = None if bass == root else convert_fifths_to_name(bass_fifths)
-    # Transposition by a unison respells a double accidental in the bass.
-    return transpose_chord_symbol(str(ChordSymbol(convert_fifths_to_name(root_fifths), quality, bass_name)), 0)
+    return str(ChordSymbol(convert_fifths_to_name(root_fifths), quality, bass_name))
 
 
 def simplify_fifths(fifths: int, key: Key) -> int:
