@@ -32,6 +32,13 @@ def test_a_finer_grid_restores_the_notes_that_a_saved_coarse_grid_omitted():
     assert save_each_operation(SIXTEENTHS, QUARTER_GRID, AUTO_GRID).notes == SIXTEENTHS.notes
 
 
+@pytest.mark.parametrize("instrument", ["piano", "acoustic_guitar", "violin"])
+def test_a_finer_grid_separates_the_notes_that_a_coarse_grid_joined_into_chords(instrument):
+    run = build_revision({instrument: "C4:1 D4:0.75 E4:0.25 F4 G4 A4 B4 C5:1"}, tempo_bpm=130)
+
+    assert format_onsets(save_each_operation(run, QUARTER_GRID, AUTO_GRID).notes) == format_onsets(run.notes)
+
+
 def test_omitted_notes_follow_a_transposition():
     revision = save_each_operation(SIXTEENTHS, QUARTER_GRID, operations.Transpose(semitones=2), AUTO_GRID)
 
