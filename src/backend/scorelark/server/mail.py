@@ -1,24 +1,39 @@
 """Outgoing mail, which only workers send."""
 
+import smtplib
+import ssl
+
 from celery import shared_task
-from celery.exceptions import SoftTimeLimitExceeded
-from flask import Flask
-from flask_mail import Mail
+from flask import Flask, current_app
+from flask_mail import Connection, Mail
 
 from scorelark.server.settings import Settings
 
 SMTP_TIMEOUT_SEC = 60
 FIRST_RETRY_DELAY_SEC = 30
 
-mail = Mail()
 
-# Flask-Mail has no timeout of its own. Every SMTP error is an OSError.
-mail_task = shared_task(
-    soft_time_limit=SMTP_TIMEOUT_SEC,
-    autoretry_for=(OSError, SoftTimeLimitExceeded),
-    retry_backoff=FIRST_RETRY_DELAY_SEC,
-    max_retries=6,
-)
+class VerifiedConnection(Connection):
+    """Flask-Mail's own connection has no timeout and accepts any certificate."""
+
+    def configure_host(self) -> smtplib.SMTP:
+        host = smtplib.SMTP(self.mail.server, self.mail.port, timeout=SMTP_TIMEOUT_SEC)
+        if self.mail.use_tls:
+            host.starttls(context=ssl.create_default_context())
+        if self.mail.username and self.mail.password:
+            host.login(self.mail.username, self.mail.password)
+        return host
+
+
+class VerifiedMail(Mail):
+    def connect(self) -> Connection:
+        return VerifiedConnection(current_app.extensions["mail"])
+
+
+mail = VerifiedMail()
+
+# Every SMTP and TLS error is an OSError.
+mail_task = shared_task(autoretry_for=(OSError,), retry_backoff=FIRST_RETRY_DELAY_SEC, max_retries=6)
 
 
 def init_mail(app: Flask, settings: Settings) -> None:
