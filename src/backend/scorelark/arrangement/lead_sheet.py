@@ -19,7 +19,8 @@ def build_lead_sheet(performance: Performance, options: TranscriptionOptions) ->
     """Return the melody as performed: for the instrument in `options`, or else at the pitch at which it sounds."""
     grid = SongGrid(performance)
     melody = extract_melody(performance, grid)
-    code = options.instruments[0] if options.instruments else CONCERT_MELODY_CODE
+    # Keyboard players read the concert melody on one staff.
+    code = next((code for code in options.instruments if INSTRUMENTS[code].staff_count == 1), CONCERT_MELODY_CODE)
     if code == CONCERT_MELODY_CODE:
         shift = choose_octave_shift([note.pitch_midi for note in melody.notes], CONCERT_MELODY_RANGE)
         notes = fit_to_range(transpose_notes(melody.notes, shift), CONCERT_MELODY_RANGE)

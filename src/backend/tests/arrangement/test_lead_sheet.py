@@ -24,6 +24,10 @@ def test_a_lead_sheet_is_the_sung_part_with_the_chords():
     assert (sheet.parts, sheet.chords) == (song.parts[:1], song.chords)
 
 
+def test_a_lead_sheet_for_piano_is_the_concert_melody():
+    assert build_sheet(build_band_song(), "piano") == build_sheet(build_band_song())
+
+
 def test_the_singer_has_the_melody_under_a_higher_instrument():
     assert list_melody_pitches({"violin": "G5:1 A5 B5 C6", "vocals": "C3:1 D3 E3 F3"}) == parse_pitches("C3 D3 E3 F3")
 
