@@ -4,7 +4,7 @@ import {
   type KeyValueStorage,
   type Tokens,
 } from '@scorelark/client-core'
-import type { AudioFile } from '../../src/services/audioFiles'
+import type { AudioTrack } from '@scorelark/client-core/score'
 import type { Files } from '../../src/services/files'
 import { RECORDING_SAMPLE_RATE, type Recorder } from '../../src/services/microphone'
 import type { Services } from '../../src/services/Services'
@@ -63,7 +63,7 @@ function createRecorder(device: FakeDevice): Recorder {
   }
 }
 
-function loadAudioFile(device: FakeDevice, path: string): AudioFile {
+function loadAudioFile(device: FakeDevice, path: string): AudioTrack {
   let positionSec = 0
   return {
     durationSec: device.getFile(path).durationSec,

@@ -3,9 +3,11 @@ import type { ScoreViewCommand } from '../protocol'
 /** One loaded audio file: react-native-sound on the phone, an audio element in the browser. */
 export interface AudioTrack {
   durationSec: number
+  /** Starts or resumes playback. `onEnd` runs when the file ends. */
   play(onEnd: () => void): void
   pause(): void
   seek(positionSec: number): void
+  /** Changes the tempo and keeps the pitch. A paused track stays paused. */
   setSpeed(rate: number): void
   getPositionSec(): Promise<number>
   release(): void

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native'
+import type { AudioTrack } from '@scorelark/client-core/score'
 import { useCallback, useEffect, useState } from 'react'
-import type { AudioFile } from '../../services/audioFiles'
 import type { FilePath } from '../../services/files'
 import { useServices } from '../../services/ServicesContext'
 
@@ -18,7 +18,7 @@ interface AudioPreviewState {
 
 function useAudioFile(path: FilePath) {
   const { audioFiles } = useServices()
-  const [audioFile, setAudioFile] = useState<AudioFile | null>(null)
+  const [audioFile, setAudioFile] = useState<AudioTrack | null>(null)
   const [hasFailed, setHasFailed] = useState(false)
   useEffect(() => {
     const loading = audioFiles.load(path).catch(() => null)

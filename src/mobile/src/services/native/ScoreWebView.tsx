@@ -9,6 +9,11 @@ const DIRECTORY_URL =
     ? 'file:///android_asset/score/'
     : encodeURI(`file://${MainBundlePath}/score/`)
 const SOURCE = { uri: `${DIRECTORY_URL}index.html` }
+/**
+ * `ignoreSilentHardwareSwitch` loops a silent file, which stops other apps' music when the page
+ * loads. From iOS 17 the page sets its own audio session type instead, once it plays.
+ */
+const NEEDS_SILENT_LOOP = Platform.OS === 'ios' && Number.parseInt(Platform.Version, 10) < 17
 
 export function ScoreWebView({ ref, label, onMessage, onTerminate }: ScoreWebViewProps) {
   const webViewRef = useRef<WebView>(null)
@@ -30,7 +35,7 @@ export function ScoreWebView({ ref, label, onMessage, onTerminate }: ScoreWebVie
       // Play is a native button, which is no user gesture within the page.
       mediaPlaybackRequiresUserAction={false}
       allowsInlineMediaPlayback
-      ignoreSilentHardwareSwitch
+      ignoreSilentHardwareSwitch={NEEDS_SILENT_LOOP}
       // The page scrolls inside itself, and Android's font scale would break its engraving.
       bounces={false}
       overScrollMode="never"

@@ -1,13 +1,18 @@
+import type { AudioTrack } from '@scorelark/client-core/score'
+import { Platform } from 'react-native'
 import Sound from 'react-native-sound'
-import type { AudioFile, AudioFiles } from '../audioFiles'
+import type { AudioFiles } from '../audioFiles'
 import { resolvePath } from './sandbox'
 
 /** Routes audio to the speaker, and keeps the iOS silent switch from muting it. */
 export function setPlaybackCategory(): void {
-  Sound.setCategory('Playback')
+  // An iOS WebView has its own audio session. Unless the app's session mixes, playing a file
+  // interrupts the page, whose audio clock drives the cursor, the loop and the metronome.
+  const mixesWithOthers = Platform.OS === 'ios'
+  Sound.setCategory('Playback', mixesWithOthers)
 }
 
-function wrapSound(sound: Sound): AudioFile {
+function wrapSound(sound: Sound): AudioTrack {
   let isPlaying = false
   let speed = 1
   let notifyEnd = () => {}

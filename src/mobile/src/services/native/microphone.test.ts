@@ -23,11 +23,11 @@ test('a data event is decoded as little-endian 16-bit samples', async () => {
   expect(onSamples).toHaveBeenCalledWith(Int16Array.of(1, -32768))
 })
 
-test('the playback category is restored even if stopping fails', async () => {
+test('the mixable playback category is restored even if stopping fails', async () => {
   jest.mocked(AudioRecord.stop).mockRejectedValueOnce(new Error('No space left'))
   await recorder.start(jest.fn())
 
   await expect(recorder.stop()).rejects.toThrow('No space left')
 
-  expect(Sound.setCategory).toHaveBeenCalledWith('Playback')
+  expect(Sound.setCategory).toHaveBeenCalledWith('Playback', true)
 })
