@@ -35,7 +35,10 @@ test('acceptance 7: after a purchase, a PDF export opens the share sheet', async
   await getButton(getDialog(page, 'Test store'), 'Buy').click()
   await getButton(page, 'Export (locked)').click()
   await getButton(page, 'Transcribe the full piece').click()
-  await getButton(page, 'Share PDF').click({ timeout: JOB_TIMEOUT_MS })
+  await expect(page.getByLabel('Preview of the first lines of the score')).toBeVisible({
+    timeout: JOB_TIMEOUT_MS,
+  })
+  await getButton(page, 'Share PDF').click()
 
   expect(await getJson(account, '/account')).toMatchObject({
     plan: 'pro',

@@ -15,8 +15,10 @@ export function FakeScoreWebView({ ref }: ScoreWebViewProps) {
   return <View testID="score-page" />
 }
 
+/** Returns the page of the topmost screen. */
 function getPage() {
-  return screen.getByTestId('score-page', { includeHiddenElements: true })
+  const pages = screen.getAllByTestId('score-page', { includeHiddenElements: true })
+  return pages[pages.length - 1]
 }
 
 export function sendPageEvent(event: ScoreViewEvent): void {

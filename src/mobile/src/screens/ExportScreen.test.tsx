@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
+import { sendPageEvent } from '../../dev/testing/FakeScoreWebView'
 import { chooseViewerAction } from '../../dev/testing/flows'
 import { pressButton, pressControl, renderApp } from '../../dev/testing/renderApp'
 
@@ -27,6 +28,24 @@ test('the chosen parts and paper size are exported', async () => {
 
   await screen.findByText('File saved')
   expect(user.exports).toMatchObject([{ format: 'pdf', partIds: ['p2'], paperSize: 'letter' }])
+})
+
+test('the PDF preview of other parts is captured only after they are drawn', async () => {
+  const { services } = await openExport()
+  const captureDataUri = jest.spyOn(services.viewCapture, 'captureDataUri')
+  async function drawPreview() {
+    sendPageEvent({ type: 'ready' })
+    sendPageEvent({ type: 'rendered' })
+    await screen.findByLabelText('Preview of the first lines of the score')
+  }
+  await screen.findByRole('checkbox', { name: 'Flute' })
+  await drawPreview()
+
+  await pressControl('checkbox', 'Flute')
+  expect(captureDataUri).toHaveBeenCalledTimes(1)
+
+  await drawPreview()
+  expect(captureDataUri).toHaveBeenCalledTimes(2)
 })
 
 test('nothing can be exported without a part', async () => {

@@ -50,9 +50,7 @@ export function ExportForm({ transcription }: { transcription: Transcription }) 
         onChange={(newFormat) => setOptions({ format: newFormat })}
       />
       {Boolean(error) && <ErrorState error={error} onRetry={reload} />}
-      {format === 'pdf' && hasParts && (
-        <PdfPreview key={previewKey} transcriptionId={transcription.id} partIds={partIds} />
-      )}
+      {format === 'pdf' && hasParts && !error && <PdfPreview key={previewKey} partIds={partIds} />}
       {format === 'midi' && hasParts && <MidiPreview key={previewKey} request={request} />}
       {format === 'pdf' && (
         <SegmentedField

@@ -12,13 +12,8 @@ import { ScorePreview } from '../viewer/ScorePreview'
 
 const PREVIEW_HEIGHT = 260
 
-interface PdfPreviewProps {
-  transcriptionId: string
-  partIds: string[]
-}
-
 /** Draws the notation, then replaces its WebView by a capture. If the capture fails, the WebView stays. */
-export function PdfPreview({ transcriptionId, partIds }: PdfPreviewProps) {
+export function PdfPreview({ partIds }: { partIds: string[] }) {
   const { t } = useTranslation('mobile')
   const styles = useStyles()
   const { viewCapture } = useServices()
@@ -41,7 +36,6 @@ export function PdfPreview({ transcriptionId, partIds }: PdfPreviewProps) {
           // Android captures a WebView only through a parent that is not collapsed.
           <View ref={pageRef} collapsable={false} aria-hidden style={styles.page}>
             <ScorePreview
-              transcriptionId={transcriptionId}
               partIds={partIds}
               onRendered={() => pageRef.current && capture.mutate(pageRef.current)}
               onError={() => setHasFailed(true)}

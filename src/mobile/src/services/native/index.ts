@@ -4,7 +4,6 @@ import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-k
 import { socketStatusChannel, type BillingService } from '@scorelark/client-core'
 import BootSplash from 'react-native-bootsplash'
 import { getVersion } from 'react-native-device-info'
-import { captureRef } from 'react-native-view-shot'
 import type { Services } from '../Services'
 import { audioFiles, setPlaybackCategory } from './audioFiles'
 import { credentials } from './credentials'
@@ -15,6 +14,7 @@ import { network } from './network'
 import { resultStorage } from './resultStorage'
 import { ScoreWebView } from './ScoreWebView'
 import { uploadTransport } from './uploadTransport'
+import { viewCapture } from './viewCapture'
 
 interface NativeServicesOptions {
   apiUrl: string
@@ -46,6 +46,6 @@ export function createNativeServices({ apiUrl, billing }: NativeServicesOptions)
     ScoreWebView,
     shareSheet,
     splashScreen: { hide: () => BootSplash.hide({ fade: true }) },
-    viewCapture: { captureDataUri: (view) => captureRef(view, { result: 'data-uri' }) },
+    viewCapture,
   }
 }
