@@ -17,27 +17,28 @@ function writeOutput(name, content) {
   renameSync(temporaryFile, file)
 }
 
-const [{ output }] = await build({
-  root: rootDirectory,
-  configFile: false,
-  logLevel: 'warn',
-  build: {
-    write: false,
-    target: ['chrome90', 'safari15'],
-    lib: {
-      entry: 'src/page/main.ts',
-      formats: ['iife'],
-      name: 'scorelark',
-      fileName: () => 'page.js',
-      cssFileName: 'page',
+/** Returns the files of one classic script, which assigns its exports to the global `globalName`. */
+async function bundleScript(entry, globalName) {
+  const [{ output }] = await build({
+    root: rootDirectory,
+    configFile: false,
+    logLevel: 'warn',
+    build: {
+      write: false,
+      target: ['chrome90', 'safari15'],
+      lib: { entry, formats: ['iife'], name: globalName },
+      // Leaves out React, axios and the other libraries of client-core that the page never calls.
+      rolldownOptions: {
+        checks: { moduleLevelDirective: false },
+        treeshake: { moduleSideEffects: (id) => id.endsWith('.css') },
+      },
     },
-    // Leaves out React, axios and the other libraries of client-core that the page never calls.
-    rolldownOptions: {
-      checks: { moduleLevelDirective: false },
-      treeshake: { moduleSideEffects: (id) => id.endsWith('.css') },
-    },
-  },
-})
+  })
+  return output
+}
+
+const [pageScript, pageStyles] = await bundleScript('src/page/main.ts', 'scorelark')
+const [soundScript] = await bundleScript('src/page/sound.ts', 'scorelarkSoundAssets')
 
 const processorFile = fileURLToPath(
   import.meta.resolve('spessasynth_lib/dist/spessasynth_processor.min.js')
@@ -50,6 +51,10 @@ const soundAssets = {
 }
 
 mkdirSync(outputDirectory, { recursive: true })
-for (const file of output) writeOutput(file.fileName, file.code ?? file.source)
-writeOutput('sound.js', `window.scorelarkSoundAssets = ${JSON.stringify(soundAssets)}\n`)
+writeOutput('page.js', pageScript.code)
+writeOutput('page.css', pageStyles.source)
+writeOutput(
+  'sound.js',
+  `${soundScript.code}\nObject.assign(scorelarkSoundAssets, ${JSON.stringify(soundAssets)})\n`
+)
 writeOutput('index.html', readFileSync(join(rootDirectory, 'src/page/index.html')))

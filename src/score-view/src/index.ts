@@ -11,8 +11,10 @@ import { createScoreView } from './scoreView'
 export { loadAudioElementTrack } from './player/audioElementTrack'
 
 async function loadSoundAssets() {
+  const { WorkletSynthesizer } = await import('spessasynth_lib')
   const response = await fetch(soundBankUrl)
-  return { processorUrl, soundBank: await response.arrayBuffer() }
+  if (!response.ok) throw new Error(`Loading ${soundBankUrl} failed with status=${response.status}`)
+  return { WorkletSynthesizer, processorUrl, soundBank: await response.arrayBuffer() }
 }
 
 /** Mounts the notation and the player in a browser page; returns the function that unmounts them. */

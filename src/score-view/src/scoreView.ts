@@ -29,6 +29,8 @@ function executeCommand(command: ScoreViewCommand, notation: NotationView, playe
       return notation.setScore(command.version, command.timeline, command.layout)
     case 'setLayout':
       return notation.setLayout(command.layout)
+    case 'prerenderLayout':
+      return notation.prerenderLayout(command.layout)
     case 'addChunks':
       return notation.addChunks(command.version, command.chunks)
     case 'setMarks':

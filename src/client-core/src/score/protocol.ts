@@ -69,6 +69,8 @@ export type ScoreViewCommand =
   | { type: 'setScore'; version: number; timeline: Timeline; layout: NotationLayout | null }
   /** A null `layout` suspends drawing while the piano roll covers the notation. */
   | { type: 'setLayout'; layout: NotationLayout | null }
+  /** Draws one system of a `layout` that may be set next, once nothing else is left to draw. */
+  | { type: 'prerenderLayout'; layout: NotationLayout }
   | { type: 'addChunks'; version: number; chunks: Chunk[] }
   | { type: 'setMarks'; marks: ScoreMarks }
   | { type: 'revealNote'; noteId: string; tick: number }

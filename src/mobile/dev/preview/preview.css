@@ -23,6 +23,11 @@ body,
   display: flex;
 }
 
+/* A phone moves a transformed view without drawing it again. A browser does so only with this hint. */
+[data-testid='piano-roll'] [style*='translate'] {
+  will-change: transform;
+}
+
 .system-dialog {
   color-scheme: light dark;
   width: 270px;

@@ -15,6 +15,7 @@ import { NewTranscriptionButton } from '../features/songbook/NewTranscriptionBut
 import { SongbookFilters } from '../features/songbook/SongbookFilters'
 import { SongbookList } from '../features/songbook/SongbookList'
 import { SongbookRowSkeleton } from '../features/songbook/SongbookRow'
+import { ScorePagePreloader } from '../features/viewer/ScorePagePreloader'
 import type { ScreenProps } from '../navigation/types'
 
 const NO_FILTER: SongbookFilter = { search: '', status: 'all' }
@@ -72,6 +73,7 @@ export function SongbookScreen({ navigation }: ScreenProps<'Songbook'>) {
       <OfflineBanner title={t('offline.title')} message={t('mobile:offline.songbook')} />
       <SongbookList songbook={songbook} emptyState={renderEmptyState()} />
       <NewTranscriptionButton />
+      <ScorePagePreloader />
     </Screen>
   )
 }

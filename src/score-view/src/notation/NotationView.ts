@@ -67,6 +67,11 @@ export class NotationView {
     if (wasHidden) this.followCursor(false)
   }
 
+  prerenderLayout(layout: NotationLayout): void {
+    if (!this.timeline) return
+    this.renderer.schedulePrerender(this.timeline, layout, this.chooseAnchorIndex(this.timeline))
+  }
+
   addChunks(version: number, chunks: Chunk[]): void {
     this.renderer.chunks.add(version, chunks)
     this.renderer.scheduleUpdate()
@@ -106,15 +111,15 @@ export class NotationView {
   private applyLayout() {
     const { list, timeline, layout } = this
     if (!timeline || !layout || list.scroller.clientWidth === 0) return this.renderer.stop()
-    const cursorTick = this.getCursorTick(timeline)
-    const anchorIndex = this.chooseAnchorIndex(findMeasureAtTick(timeline, cursorTick).index)
+    const anchorIndex = this.chooseAnchorIndex(timeline)
     const isRebroken = this.renderer.start(timeline, layout)
     if (isRebroken) list.scroller.scrollTop = list.findByMeasure(anchorIndex)?.topPx ?? 0
-    this.cursor.draw(timeline, cursorTick)
+    this.cursor.draw(timeline, this.getCursorTick(timeline))
   }
 
   /** Returns the measure that stays in view when the systems are broken anew. */
-  private chooseAnchorIndex(cursorMeasureIndex: number): number {
+  private chooseAnchorIndex(timeline: Timeline): number {
+    const cursorMeasureIndex = findMeasureAtTick(timeline, this.getCursorTick(timeline)).index
     const systems = this.list.listNearViewport(0)
     const isCursorHidden =
       systems.length > 0 && !systems.some((system) => containsMeasure(system, cursorMeasureIndex))

@@ -1,8 +1,9 @@
-import type {
-  MeasureRange,
-  NotationLayout,
-  ScoreViewEvent,
-  Timeline,
+import {
+  containsMeasure,
+  type MeasureRange,
+  type NotationLayout,
+  type ScoreViewEvent,
+  type Timeline,
 } from '@scorelark/client-core/score'
 import { setPixelStyle } from '../dom'
 import { ChunkStore } from './ChunkStore'
@@ -17,6 +18,12 @@ const ESTIMATED_STAFF_HEIGHT = 12
 const PRERENDERED_SCREEN_COUNT = 1.5
 const KEPT_SCREEN_COUNT = 3
 
+interface FormattedScore {
+  timeline: Timeline
+  layout: NotationLayout
+  format: PageFormat
+}
+
 function joinRanges(systems: System[]): MeasureRange {
   return {
     firstMeasureIndex: systems[0].firstMeasureIndex,
@@ -28,7 +35,8 @@ function joinRanges(systems: System[]): MeasureRange {
 export class Renderer {
   readonly chunks: ChunkStore
   private readonly engraver: Engraver
-  private score: { timeline: Timeline; layout: NotationLayout; format: PageFormat } | null = null
+  private score: FormattedScore | null = null
+  private prerender: { score: FormattedScore; range: MeasureRange } | null = null
   private formatKey = ''
   private isBusy = true
   private isViewportRendered = false
@@ -63,6 +71,7 @@ export class Renderer {
       this.list.reset(breakIntoSystems(layout.measureWidths, systemWidth), format.widthPx, heightPx)
     }
     this.score = { timeline, layout, format }
+    this.prerender = null
     this.formatKey = formatKey
     this.setViewportRendered(false)
     this.scheduleUpdate()
@@ -71,6 +80,15 @@ export class Renderer {
 
   stop(): void {
     this.score = null
+  }
+
+  /** Puts the system of `layout` that contains `measureIndex` into the engraver's cache, when idle. */
+  schedulePrerender(timeline: Timeline, layout: NotationLayout, measureIndex: number): void {
+    const format = choosePageFormat(layout, this.list.scroller.clientWidth)
+    const ranges = breakIntoSystems(layout.measureWidths, getSystemWidth(format, timeline))
+    const range = ranges.find((candidate) => containsMeasure(candidate, measureIndex))
+    this.prerender = range ? { score: { timeline, layout, format }, range } : null
+    this.scheduleUpdate()
   }
 
   scheduleUpdate(): void {
@@ -97,26 +115,36 @@ export class Renderer {
     const system = candidates.find(({ topPx }) => topPx >= visibleSystems[0].topPx)
     const nextSystem = system ?? candidates.at(-1)
     if (nextSystem) void this.runExclusively(() => this.renderSystem(nextSystem))
+    else this.runPrerender()
   }
 
   private async renderSystem(system: System) {
     const { score } = this
     if (!score) return
-    const { timeline, layout, format } = score
-    const xml = buildSystemXml(this.chunks, timeline, layout, system)
-    const measures = timeline.measures.slice(system.firstMeasureIndex, system.lastMeasureIndex + 1)
-    const systemFormat = fitPageFormat(
-      format,
-      timeline,
-      getMinimumWidth(layout.measureWidths, system)
-    )
-    const engraving = await this.engraver.engrave(xml, measures, systemFormat)
+    const engraving = await this.engraveSystem(score, system)
     if (score !== this.score) return
     this.list.show(system, engraving)
     this.onSystemShown(system)
+    // The browser paints this system before the next one blocks the main thread.
+    await new Promise(requestAnimationFrame)
   }
 
-  private async runExclusively(task: () => Promise<void>) {
+  private runPrerender() {
+    if (!this.prerender || !this.chunks.has(this.prerender.range)) return
+    const { score, range } = this.prerender
+    this.prerender = null
+    // A failure is reported only if that layout is shown.
+    void this.runExclusively(() => this.engraveSystem(score, range).catch(() => undefined))
+  }
+
+  private async engraveSystem({ timeline, layout, format }: FormattedScore, range: MeasureRange) {
+    const xml = buildSystemXml(this.chunks, timeline, layout, range)
+    const measures = timeline.measures.slice(range.firstMeasureIndex, range.lastMeasureIndex + 1)
+    const minimumWidth = getMinimumWidth(layout.measureWidths, range)
+    return this.engraver.engrave(xml, measures, fitPageFormat(format, timeline, minimumWidth))
+  }
+
+  private async runExclusively(task: () => Promise<unknown>) {
     this.isBusy = true
     try {
       await task()

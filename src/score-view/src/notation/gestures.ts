@@ -69,6 +69,6 @@ export function listenForPinches(
     pinch = null
   }
   scroller.addEventListener('touchmove', updatePinch, { passive: true })
-  scroller.addEventListener('touchend', endPinch)
-  scroller.addEventListener('touchcancel', endPinch)
+  scroller.addEventListener('touchend', endPinch, { passive: true })
+  scroller.addEventListener('touchcancel', endPinch, { passive: true })
 }

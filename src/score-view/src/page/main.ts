@@ -6,10 +6,7 @@ import { createScoreView } from '../scoreView'
 declare global {
   interface Window {
     ReactNativeWebView: { postMessage(message: string): void }
-    scorelarkSoundAssets?: { processorUrl: string; soundBankBase64: string }
-  }
-  interface Navigator {
-    audioSession?: { type: string }
+    scorelarkSoundAssets?: Omit<SoundAssets, 'soundBank'> & { soundBankBase64: string }
   }
 }
 
@@ -30,10 +27,11 @@ async function loadSoundAssets(): Promise<SoundAssets> {
     document.head.append(script)
   })
   const assets = window.scorelarkSoundAssets
-  delete window.scorelarkSoundAssets
+  window.scorelarkSoundAssets = undefined
   script.remove()
   if (!assets) throw new Error(`Loading ${script.src} failed`)
-  return { processorUrl: assets.processorUrl, soundBank: decodeBase64(assets.soundBankBase64) }
+  const { soundBankBase64, ...otherAssets } = assets
+  return { ...otherAssets, soundBank: decodeBase64(soundBankBase64) }
 }
 
 const connection: ScoreViewConnection = {
@@ -49,8 +47,5 @@ const connection: ScoreViewConnection = {
   },
   receiveEvent: (event) => window.ReactNativeWebView.postMessage(JSON.stringify(event)),
 }
-
-// Without this session type, the silent switch of an iPhone mutes Web Audio.
-if (navigator.audioSession) navigator.audioSession.type = 'playback'
 
 createScoreView(document.body, document.title, connection, loadSoundAssets)

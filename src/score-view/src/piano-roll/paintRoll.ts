@@ -57,7 +57,7 @@ function paintGrid(context: Context, { layout, viewport, colors }: RollScene) {
   }
 }
 
-function isHeard({ isPlaying, cursorTick, silentChannelIds }: RollScene, note: Note): boolean {
+function isAudible({ isPlaying, cursorTick, silentChannelIds }: RollScene, note: Note): boolean {
   return isPlaying && isSounding(note, cursorTick) && !isNoteSilent(note, silentChannelIds)
 }
 
@@ -65,7 +65,7 @@ function paintNote(context: Context, scene: RollScene, note: Note) {
   const { layout, colors, dragOffset } = scene
   const rectangle = getNoteRectangle(layout, note)
   const isSelected = scene.selectedNoteIds.includes(note.id)
-  const isLit = isHeard(scene, note)
+  const isHighlighted = isAudible(scene, note)
   const isFlagged = scene.showsUncertain && isUncertain(note)
   if (isSelected && dragOffset) {
     rectangle.x += dragOffset.startTicks * layout.tickWidth
@@ -80,14 +80,14 @@ function paintNote(context: Context, scene: RollScene, note: Note) {
   context.fill()
   context.globalAlpha = 1
   context.lineWidth = isSelected ? 2.5 : 1.5
-  context.strokeStyle = isSelected || isLit ? colors.text : colors.warning
-  context.setLineDash(isSelected || isLit ? [] : [3, 2])
-  if (isSelected || isLit || isFlagged) context.stroke()
+  context.strokeStyle = isSelected || isHighlighted ? colors.text : colors.warning
+  context.setLineDash(isSelected || isHighlighted ? [] : [3, 2])
+  if (isSelected || isHighlighted || isFlagged) context.stroke()
   context.fillStyle = colors.paper
   context.fillText(getNoteLabel(layout, note) ?? '', x + TEXT_INSET, y + height / 2)
 }
 
-function paintKeyboard(context: Context, scene: RollScene, litNotes: Note[]) {
+function paintKeyboard(context: Context, scene: RollScene, highlightedNotes: Note[]) {
   const { layout, viewport, colors } = scene
   const x = viewport.x - ROLL_KEYBOARD_WIDTH
   layout.rows.forEach((row, index) => {
@@ -97,10 +97,12 @@ function paintKeyboard(context: Context, scene: RollScene, litNotes: Note[]) {
       width: ROLL_KEYBOARD_WIDTH,
       height: layout.rowHeight,
     }
-    const litNote = litNotes.find((note) => getNoteRectangle(layout, note).y === key.y)
-    const litColor = litNote && layout.parts.get(litNote.partId)?.color
+    const highlightedNote = highlightedNotes.find(
+      (note) => getNoteRectangle(layout, note).y === key.y
+    )
+    const highlightColor = highlightedNote && layout.parts.get(highlightedNote.partId)?.color
     const isBlack = row.kind === 'blackKey'
-    fillRectangle(context, (!isBlack && litColor) || KEY_COLORS.white, {
+    fillRectangle(context, (!isBlack && highlightColor) || KEY_COLORS.white, {
       ...key,
       height: key.height + 1,
     })
@@ -109,8 +111,11 @@ function paintKeyboard(context: Context, scene: RollScene, litNotes: Note[]) {
       fillRectangle(context, KEY_COLORS.divider, { ...key, y, height: 1 })
     }
     if (isBlack)
-      fillRectangle(context, litColor ?? KEY_COLORS.black, { ...key, width: ROLL_BLACK_KEY_WIDTH })
-    context.fillStyle = litColor ? KEY_COLORS.white : KEY_COLORS.label
+      fillRectangle(context, highlightColor ?? KEY_COLORS.black, {
+        ...key,
+        width: ROLL_BLACK_KEY_WIDTH,
+      })
+    context.fillStyle = highlightColor ? KEY_COLORS.white : KEY_COLORS.label
     context.textAlign = 'right'
     context.fillText(
       row.label ?? '',
@@ -154,7 +159,7 @@ export function paintRoll(canvas: HTMLCanvasElement, scene: RollScene): void {
   const notes = listNotesBetween(layout, viewport.x, viewport.x + viewport.width)
   const selectedNotes = notes.filter((note) => scene.selectedNoteIds.includes(note.id))
   const otherNotes = notes.filter((note) => !selectedNotes.includes(note))
-  const soundingNotes = notes.filter((note) => isHeard(scene, note))
+  const soundingNotes = notes.filter((note) => isAudible(scene, note))
   fillRectangle(context, scene.colors.surface, viewport)
   paintGrid(context, scene)
   for (const note of [...otherNotes, ...selectedNotes]) paintNote(context, scene, note)

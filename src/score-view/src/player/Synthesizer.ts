@@ -1,7 +1,15 @@
 import type { Patch, SequenceChannel } from '@scorelark/client-core/score'
-import { WorkletSynthesizer } from 'spessasynth_lib'
+import type { WorkletSynthesizer } from 'spessasynth_lib'
+
+declare global {
+  interface Navigator {
+    audioSession?: { type: string }
+  }
+}
 
 export interface SoundAssets {
+  /** The library computes large tables when it is evaluated, so it loads after the notation. */
+  WorkletSynthesizer: typeof WorkletSynthesizer
   processorUrl: string
   soundBank: ArrayBuffer
 }
@@ -70,6 +78,9 @@ export class SoundFontSynthesizer implements Synthesizer {
   }
 
   async activate(channels: SequenceChannel[]): Promise<void> {
+    // This type ignores an iPhone's silent switch. It also stops other apps' music, so a preload
+    // must not set it.
+    if (navigator.audioSession) navigator.audioSession.type = 'playback'
     // Safari resumes a context only within the user's gesture, so nothing is awaited before it.
     const [, synth] = await Promise.all([this.getContext().resume(), this.load()])
     clearTimeout(this.suspendTimer)
@@ -110,7 +121,7 @@ export class SoundFontSynthesizer implements Synthesizer {
 
   private async createSynth(): Promise<WorkletSynthesizer> {
     const context = this.getContext()
-    const { processorUrl, soundBank } = await this.loadAssets()
+    const { WorkletSynthesizer, processorUrl, soundBank } = await this.loadAssets()
     await context.audioWorklet.addModule(processorUrl)
     const synth = new WorkletSynthesizer(context, { eventsEnabled: false })
     await synth.soundBankManager.addSoundBank(soundBank, 'instruments')

@@ -21,7 +21,7 @@ import {
 import { PLAYHEAD_FRACTION, type RollScroll } from './useRollScroll'
 
 /** Longer than the interval between two statuses of the player. */
-const GLIDE = { duration: 500, easing: Easing.linear, reduceMotion: ReduceMotion.Never }
+const PLAYHEAD_TIMING = { duration: 500, easing: Easing.linear, reduceMotion: ReduceMotion.Never }
 /** A larger difference from the expected position is a seek or the return of a loop. */
 const MAX_DRIFT_SEC = 0.1
 const FOLLOW_DELAY_MS = 2500
@@ -33,8 +33,10 @@ function movePlayhead(playheadTick: SharedValue<number>, state: ScoreState, prev
   const driftSec = Math.abs(estimatePositionSec(status) - estimatePositionSec(previous.status))
   if (!isPlaying || driftSec > MAX_DRIFT_SEC) playheadTick.set(selectCursorTick(state))
   if (!isPlaying) return
-  const targetSec = estimatePositionSec(status) + (status.rate * GLIDE.duration) / 1000
-  playheadTick.set(withTiming(convertSecondsToTick(selectScore(state).revision, targetSec), GLIDE))
+  const targetSec = estimatePositionSec(status) + (status.rate * PLAYHEAD_TIMING.duration) / 1000
+  playheadTick.set(
+    withTiming(convertSecondsToTick(selectScore(state).revision, targetSec), PLAYHEAD_TIMING)
+  )
 }
 
 /** Animates the playhead between the player's statuses, and scrolls the roll along with it. */
