@@ -133,3 +133,27 @@ test('the browser’s Back button asks before it discards edits', async ({ page 
 
   await expect(getHeading(page, 'Songbook')).toBeVisible()
 })
+
+test('without the Navigation API, the back arrow asks before it discards edits', async ({
+  page,
+}) => {
+  await page.addInitScript(() => Object.defineProperty(window, 'navigation', { value: undefined }))
+  await openEditor(page)
+  await raiseFirstNote(page)
+
+  await page.getByRole('link', { name: 'Back to songbook' }).click()
+  await getButton(page.getByRole('alertdialog'), 'Discard').click()
+
+  await expect(getHeading(page, 'Songbook')).toBeVisible()
+})
+
+test('the chord field follows playback, and pauses it for typing', async ({ page }) => {
+  await openEditor(page)
+  await page.getByRole('tab', { name: 'Chords' }).click()
+  await getButton(page, 'Play').click()
+  await expect(page.getByText(/^Measure [2-9], beat/)).toBeVisible({ timeout: 90_000 })
+
+  await page.getByLabel('Chord symbol').focus()
+
+  await expect(getButton(page, 'Play')).toBeVisible()
+})

@@ -1,9 +1,9 @@
 import { createId } from '../ids'
 import { formatPosition } from '../labels'
 import { clamp, findFloorIndex } from '../numbers'
-import { selectCursorTick, selectRevision } from '../session/state'
+import { selectRevision } from '../session/state'
 import { t } from '../text'
-import { convertTickToSeconds } from '../timeline'
+import { convertPositionToTick, convertTickToSeconds } from '../timeline'
 import type { Operation, Revision } from '../types'
 import { useScoreSession, useScoreState } from './useScoreSession'
 import { useSelectedNotes } from './useSelection'
@@ -38,7 +38,9 @@ function buildChordOperations(revision: Revision, tick: number, symbol: string):
 export function useChordEditor(): ChordControls {
   const { editor, selection, transport } = useScoreSession()
   const revision = useScoreState(selectRevision)
-  const cursorTick = useScoreState(selectCursorTick)
+  // `selectCursorTick` reads the clock, so during playback it would make React render in a loop.
+  const positionSec = useScoreState((state) => state.status.positionSec)
+  const cursorTick = convertPositionToTick(revision, positionSec)
   const selectedTick = useSelectedNotes().at(0)?.startTick
   const ticks = listChordTicks(revision)
   const index = findFloorIndex(ticks, selectedTick ?? cursorTick, (tick) => tick)

@@ -1,4 +1,4 @@
-import { MAX_CHORD_LENGTH, useChordEditor } from '@scorelark/client-core/score'
+import { MAX_CHORD_LENGTH, useChordEditor, useScoreSession } from '@scorelark/client-core/score'
 import { ChevronLeft, ChevronRight } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/IconButton'
@@ -8,6 +8,7 @@ import { DraftField } from './DraftField'
 export function ChordPanel() {
   const { t } = useTranslation(['score', 'browser'])
   const { symbol, positionLabel, setSymbol, moveCursor } = useChordEditor()
+  const { transport } = useScoreSession()
   return (
     <PanelSection>
       <div className="selection-summary" data-tone="primary">
@@ -32,6 +33,8 @@ export function ChordPanel() {
         maxLength={MAX_CHORD_LENGTH}
         spellCheck="false"
         value={symbol}
+        // The field edits the beat at the cursor, which must not advance while the user types.
+        onFocus={() => transport.pause()}
         onCommit={setSymbol}
         onAdvance={() => moveCursor(1)}
       />

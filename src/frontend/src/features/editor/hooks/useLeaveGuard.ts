@@ -13,11 +13,22 @@ export function useLeaveGuard(isActive: boolean, onBlocked: (url: string) => voi
     onBlocked(event.destination.url)
   })
 
+  // A browser without the Navigation API reports no navigation, so links are intercepted as well.
+  const handleClick = useEffectEvent((event: MouseEvent) => {
+    const link = event.target instanceof Element ? event.target.closest('a') : null
+    const opensNewTab = event.ctrlKey || event.metaKey || event.shiftKey
+    if (!link || opensNewTab) return
+    event.preventDefault()
+    event.stopPropagation()
+    onBlocked(link.href)
+  })
+
   useEffect(() => {
     if (!isActive) return
     const subscription = new AbortController()
     const { signal } = subscription
     window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal })
+    window.addEventListener('click', (event) => handleClick(event), { signal, capture: true })
     window.navigation?.addEventListener('navigate', (event) => handleNavigation(event), { signal })
     return () => subscription.abort()
   }, [isActive])
