@@ -6,6 +6,7 @@ import { listRange } from '../../src/score/numbers'
 import type { ScoreViewCommand } from '../../src/score/protocol'
 import { ScoreSession, type ScoreSessionOptions } from '../../src/score/session/ScoreSession'
 import { selectRevision } from '../../src/score/session/state'
+import type { StoredValue } from '../../src/score/session/StoredValue'
 import type { Note, Operation } from '../../src/score/types'
 import { buildRevision, INSTRUMENTS } from './scoreFactories'
 
@@ -28,7 +29,7 @@ export function createFakeScoreServer(notes: Note[]) {
   const api = {
     getInstruments: async () => INSTRUMENTS,
     getRevisionNumber: vi.fn(async () => getCurrent().number),
-    getRevision: vi.fn(async () => getCurrent()),
+    getRevision: vi.fn(async (revisionNumber = revisions.length) => revisions[revisionNumber - 1]),
     getChunks: vi.fn<ScoreApi['getChunks']>(async (_, range) => buildChunks('saved', range)),
     previewEdit: vi.fn<ScoreApi['previewEdit']>(async (request) => ({
       revision: applyLocalEdits(
@@ -58,6 +59,16 @@ export function createFakeScoreServer(notes: Note[]) {
   return { api, getCurrent }
 }
 
+export function createMemoryValue<Value>(): StoredValue<Value> {
+  let json = 'null'
+  return {
+    read: async () => JSON.parse(json),
+    async write(value) {
+      json = JSON.stringify(value)
+    },
+  }
+}
+
 /** Connects a session to a score view that only records its commands. */
 export function connectSession(options: Omit<ScoreSessionOptions, 'isOwned'>) {
   const session = new ScoreSession({ ...options, isOwned: true })
@@ -72,13 +83,13 @@ export function connectSession(options: Omit<ScoreSessionOptions, 'isOwned'>) {
 export async function openScoreSession(notes: Note[], options: Partial<ScoreSessionOptions> = {}) {
   const server = createFakeScoreServer(notes)
   const connection = connectSession({ api: server.api, ...options })
-  await connection.session.loader.refresh()
+  await connection.session.loadScore()
   return { ...server, ...connection }
 }
 
 /** Opens the editor with the first of `notes` selected. */
-export async function openEditor(notes: Note[]) {
-  const opened = await openScoreSession(notes)
+export async function openEditor(notes: Note[], options: Partial<ScoreSessionOptions> = {}) {
+  const opened = await openScoreSession(notes, options)
   opened.session.editor.start()
   opened.session.selection.selectNote(notes[0])
   return opened

@@ -30,7 +30,7 @@ export default function TranscriptionPage() {
       source={{ kind: 'owned', transcriptionId: id }}
       revisionNumber={transcription.currentRevisionNumber}
       loadTrack={loadTrack}
-      isOfflineCopyKept
+      isPersisted
     >
       <Viewer
         title={transcription.title}

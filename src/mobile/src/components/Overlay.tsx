@@ -65,7 +65,10 @@ function OverlayModal({ isVisible, label, onClose, renderContent }: OverlayProps
         <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
           <Pressable aria-hidden tabIndex={-1} style={styles.backdrop} onPress={onClose} />
         </Animated.View>
-        <KeyboardAvoidingView behavior="padding" style={[styles.content, { paddingTop: top }]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.content, !isVisible && styles.closing, { paddingTop: top }]}
+        >
           {renderContent(progress)}
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -77,4 +80,6 @@ const useStyles = createStyles((colors) => ({
   fill: { flex: 1 },
   backdrop: { flex: 1, backgroundColor: colors.overlay },
   content: { flex: 1, alignItems: 'center', overflow: 'hidden', pointerEvents: 'box-none' },
+  // The second tap of a double tap must not repeat the action that closed the overlay.
+  closing: { pointerEvents: 'none' },
 }))

@@ -1,6 +1,6 @@
 import type { ScoreViewCommand } from '@scorelark/client-core/score'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { Linking } from 'react-native'
+import { Linking, Platform } from 'react-native'
 import {
   receivePageCommand,
   sendPageEvent,
@@ -51,6 +51,28 @@ describe('the viewer', () => {
     await pressControl('tab', 'TAB')
 
     expect(getLastCommand('setLayout')).toMatchObject({ layout: { xmlPartIds: ['p2', 'p2_tab'] } })
+  })
+
+  test('the TAB is prerendered once the notation is drawn', async () => {
+    await openViewer()
+
+    sendPageEvent({ type: 'rendered' })
+
+    expect(getLastCommand('prerenderLayout')).toMatchObject({
+      layout: { xmlPartIds: ['p2', 'p2_tab'] },
+    })
+  })
+
+  test('on Android, the page that the songbook preloads is removed when a score opens', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android')
+    const findPage = () => screen.findByTestId('score-page', { includeHiddenElements: true })
+    renderApp({ transcriptions: [{}] })
+    const preloadedPage = await findPage()
+
+    await pressButton(/Ode to Joy/)
+
+    expect((await findPage()) === preloadedPage).toBe(false)
+    platform.restore()
   })
 
   test('a solo silences the other part', async () => {
@@ -141,6 +163,18 @@ describe('the editor', () => {
     await pressButton('Cancel')
     await pressButton('Keep editing')
 
+    expect(await saveOperations(app)).toMatchObject([{ id: 'n1', pitchMidi: 77 }])
+  })
+
+  test('an unsaved edit survives a restart of the app', async () => {
+    const app = await openEditor()
+    await pressButton('Raise a semitone')
+    await screen.findByText(/^F5/)
+
+    app.restartApp()
+    await pressButton(/Ode to Joy/)
+
+    expect(await screen.findByText(/^Your unsaved edits/)).toBeOnTheScreen()
     expect(await saveOperations(app)).toMatchObject([{ id: 'n1', pitchMidi: 77 }])
   })
 

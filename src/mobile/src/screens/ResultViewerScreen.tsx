@@ -40,7 +40,7 @@ export function ResultViewerScreen({ route }: ScreenProps<'ResultViewer'>) {
       source={{ kind: 'owned', transcriptionId }}
       revisionNumber={transcription?.currentRevisionNumber}
       loadTrack={loadTrack}
-      isOfflineCopyKept
+      isPersisted
     >
       <ResultViewer transcription={transcription} />
     </ScoreProvider>

@@ -17,7 +17,8 @@ import type {
 export interface ScoreApi {
   getInstruments(): Promise<Instrument[]>
   getRevisionNumber(): Promise<number>
-  getRevision(): Promise<Revision>
+  /** Returns the current revision unless `revisionNumber` is given. */
+  getRevision(revisionNumber?: number): Promise<Revision>
   getChunks(revisionNumber: number, range: ChunkRange): Promise<Chunk[]>
   previewEdit(request: Schemas['PreviewRevisionRequest']): Promise<Preview>
   saveEdit(request: Schemas['SaveRevisionRequest']): Promise<Revision>
@@ -49,7 +50,7 @@ export function createScoreApi(api: AxiosInstance, source: ScoreSource): ScoreAp
     async getRevisionNumber() {
       return (await get<Schemas['SharedTranscriptionResponse']>(scorePath)).currentRevisionNumber
     },
-    getRevision: () => get(`${revisionsPath}/current`),
+    getRevision: (revisionNumber) => get(`${revisionsPath}/${revisionNumber ?? 'current'}`),
     async getChunks(revisionNumber, range) {
       const path = `${revisionsPath}/${revisionNumber}/chunks`
       return (await get<Schemas['ChunkPageResponse']>(path, range)).chunks

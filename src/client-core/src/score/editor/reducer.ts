@@ -41,6 +41,13 @@ export function createEditorState(base: Revision): EditorState {
   return { base, past: [], present: estimateDraft(base, []), future: [] }
 }
 
+/** Returns the present operations by undo step. Those beyond the undo limit form the first one. */
+export function listSteps({ past, present }: EditorState): Operation[][] {
+  return [...past, present]
+    .map(({ operations }, index) => operations.slice(past[index - 1]?.operations.length ?? 0))
+    .filter((operations) => operations.length > 0)
+}
+
 /** After a correction each preview repeats every note. Sharing equal ones keeps 50 drafts small. */
 function shareEqualNotes(revision: Revision, knownNotes: Note[]): Revision {
   const knownById = new Map(knownNotes.map((note) => [note.id, note]))

@@ -4,17 +4,16 @@ import { useClient } from '../../client/ClientProvider'
 import type { Client } from '../../client/createClient'
 import { createScoreApi } from '../api/scoreApi'
 import type { LoadTrack } from '../player/TrackDriver'
-import type { OfflineStorage } from '../session/ScoreLoader'
 import { ScoreSession } from '../session/ScoreSession'
+import type { StoredValue } from '../session/StoredValue'
 import type { ScoreSource } from '../types'
 import { ScoreContext } from './useScoreSession'
-
-const OFFLINE_COPY_NAME = 'score'
 
 interface SessionProps {
   source: ScoreSource
   loadTrack?: LoadTrack
-  isOfflineCopyKept?: boolean
+  /** Keeps an offline copy and the unsaved edits on the device. */
+  isPersisted?: boolean
 }
 
 interface ScoreProviderProps extends SessionProps {
@@ -23,23 +22,25 @@ interface ScoreProviderProps extends SessionProps {
   children: ReactNode
 }
 
-function createOfflineStorage({ resultCache }: Client, transcriptionId: string): OfflineStorage {
+function createStoredValue<Value>(
+  { resultCache }: Client,
+  transcriptionId: string,
+  name: string
+): StoredValue<Value> {
   return {
-    read: () => resultCache.read(transcriptionId, OFFLINE_COPY_NAME),
-    write: (copy) => resultCache.write(transcriptionId, OFFLINE_COPY_NAME, copy),
+    read: () => resultCache.read(transcriptionId, name),
+    write: (value) => resultCache.write(transcriptionId, name, value),
   }
 }
 
-function createSession(client: Client, { source, loadTrack, isOfflineCopyKept }: SessionProps) {
+function createSession(client: Client, { source, loadTrack, isPersisted }: SessionProps) {
   const isOwned = source.kind === 'owned'
+  const options = { api: createScoreApi(client.api, source), isOwned, loadTrack }
+  if (!isOwned || !isPersisted) return new ScoreSession(options)
   return new ScoreSession({
-    api: createScoreApi(client.api, source),
-    isOwned,
-    loadTrack,
-    offlineStorage:
-      isOwned && isOfflineCopyKept
-        ? createOfflineStorage(client, source.transcriptionId)
-        : undefined,
+    ...options,
+    offlineStorage: createStoredValue(client, source.transcriptionId, 'score'),
+    editStorage: createStoredValue(client, source.transcriptionId, 'edits'),
   })
 }
 
@@ -52,7 +53,7 @@ export function ScoreProvider({ revisionNumber, children, ...sessionProps }: Sco
   // The session holds the data. The query adds retries, and a refresh on focus and on reconnect.
   const { error, refetch } = useQuery({
     queryKey: ['score', useId(), revisionNumber],
-    queryFn: () => session.loader.refresh().then(() => null),
+    queryFn: () => session.loadScore().then(() => null),
     gcTime: 0,
   })
   const context = useMemo(

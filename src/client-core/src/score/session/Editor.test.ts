@@ -60,6 +60,18 @@ test('a rejected correction adds no undo step', async () => {
   expect(getState().editor.past).toEqual([])
 })
 
+test('a correction made while another is pending is applied after it', async () => {
+  const { session, getState } = await openEditor(notes)
+  const operations: Operation[] = [
+    { type: 'transpose', semitones: 2 },
+    { type: 'setComposer', composer: 'Beethoven' },
+  ]
+
+  await Promise.all(operations.map((operation) => session.editor.applyCorrection(operation)))
+
+  expect(getState().editor.present.operations).toEqual(operations)
+})
+
 test('the score view gets edited chunks from the preview and the others as saved', async () => {
   const { session, commands } = await openWithRaisedNote()
   const version = commands.filter(({ type }) => type === 'setScore').length

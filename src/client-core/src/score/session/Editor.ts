@@ -2,7 +2,7 @@ import { noop } from '@tanstack/react-query'
 import { getErrorCode } from '../../api/ApiError'
 import { getErrorMessage } from '../../api/errorMessages'
 import type { ScoreApi } from '../api/scoreApi'
-import { createEditorState, reduceEditor, type EditorAction } from '../editor/reducer'
+import { createEditorState, listSteps, reduceEditor, type EditorAction } from '../editor/reducer'
 import { replayOperations, type Replay } from '../editor/replay'
 import { createId } from '../ids'
 import { getChunkIndex } from '../protocol'
@@ -19,6 +19,13 @@ import {
   type ScoreState,
   type ScoreStore,
 } from './state'
+
+export interface UnsavedEdits {
+  baseRevisionNumber: number
+  /** The operations of each undo step, oldest first. */
+  steps: Operation[][]
+  idempotencyKey: string
+}
 
 const VIEWING_STATE: Partial<ScoreState> = {
   isEditing: false,
@@ -40,6 +47,15 @@ function chooseChunkRange(state: ScoreState): ChunkRange {
 function isRejection(error: unknown): boolean {
   const code = getErrorCode(error)
   return code === 'INVALID_EDIT' || code === 'INVALID_REQUEST'
+}
+
+function waitForChange(store: ScoreStore): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = store.subscribe(() => {
+      unsubscribe()
+      resolve()
+    })
+  })
 }
 
 function describeReplay({ vanishedNoteIds, skippedCount }: Replay): string {
@@ -67,6 +83,28 @@ export class Editor {
     this.store.setState({ isEditing: true })
   }
 
+  /** Continues with the edits of an earlier session, whose base revision must be the one shown. */
+  resume({ steps, idempotencyKey }: UnsavedEdits): void {
+    const editor = steps.reduce(
+      (state, operations) => reduceEditor(state, { type: 'edit', operations }),
+      this.store.getState().editor
+    )
+    this.saveKeys.set(editor.present.operations, idempotencyKey)
+    this.store.setState({ editor, isEditing: true })
+    this.showNotice('info', t('editor.resumed'))
+    void this.confirmDraft()
+  }
+
+  getUnsavedEdits(): UnsavedEdits | null {
+    const state = this.store.getState()
+    if (!selectIsDirty(state)) return null
+    return {
+      baseRevisionNumber: state.editor.base.number,
+      steps: listSteps(state.editor),
+      idempotencyKey: this.getSaveKey(state.editor.present.operations),
+    }
+  }
+
   discard(): void {
     const { base } = this.store.getState().editor
     this.store.setState({ ...VIEWING_STATE, editor: createEditorState(base) })
@@ -89,8 +127,10 @@ export class Editor {
 
   /** Applies operations that only the server can compute. Returns a message if that fails. */
   async applyOnServer(operations: Operation[], rejectionMessage: string): Promise<string | null> {
-    const { isBusy, editor } = this.store.getState()
-    if (isBusy) return null
+    // Closing a sheet commits its typed text just after the correction that closed it.
+    while (this.store.getState().isBusy) await waitForChange(this.store)
+    const { isEditing, editor } = this.store.getState()
+    if (!isEditing) return null
     this.store.setState({ isBusy: true, notice: null })
     try {
       const preview = await this.preview([...editor.present.operations, ...operations])
@@ -129,8 +169,7 @@ export class Editor {
   private async saveOrReplay(): Promise<number | null> {
     const { base, present } = this.store.getState().editor
     const { operations } = present
-    const idempotencyKey = this.saveKeys.get(operations) ?? createId()
-    this.saveKeys.set(operations, idempotencyKey)
+    const idempotencyKey = this.getSaveKey(operations)
     try {
       const request = { baseRevisionNumber: base.number, operations, idempotencyKey }
       const revision = await this.api.saveEdit(request)
@@ -142,6 +181,12 @@ export class Editor {
       await this.replayOnCurrentRevision()
       return null
     }
+  }
+
+  private getSaveKey(operations: Operation[]): string {
+    const key = this.saveKeys.get(operations) ?? createId()
+    this.saveKeys.set(operations, key)
+    return key
   }
 
   private async replayOnCurrentRevision() {

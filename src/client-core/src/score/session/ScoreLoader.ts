@@ -4,15 +4,11 @@ import type { ScoreApi } from '../api/scoreApi'
 import { createEditorState, type EditorState } from '../editor/reducer'
 import type { Chunk, Score } from '../types'
 import { selectIsDirty, type ScoreStore } from './state'
+import type { StoredValue } from './StoredValue'
 
 /** Everything that opening a result needs. It is one value, so a stored copy is always complete. */
 export interface OfflineCopy extends Score {
   chunks: Chunk[]
-}
-
-export interface OfflineStorage {
-  read(): Promise<OfflineCopy | null>
-  write(copy: OfflineCopy): Promise<void>
 }
 
 /** Keeps the saved revision current, from the offline copy and from the server. */
@@ -23,7 +19,7 @@ export class ScoreLoader {
   constructor(
     private readonly store: ScoreStore,
     private readonly api: ScoreApi,
-    private readonly offlineStorage: OfflineStorage | undefined
+    private readonly offlineStorage: StoredValue<OfflineCopy> | undefined
   ) {
     this.chunkLoader = new ChunkLoader(api, store.getState().editor.base)
   }
@@ -33,6 +29,13 @@ export class ScoreLoader {
     // Refreshes run in sequence, so that a second one finds the first one's download.
     this.lastRefresh = this.lastRefresh.catch(noop).then(() => this.loadNewestRevision())
     return this.lastRefresh
+  }
+
+  /** Shows one particular revision, from the offline copy if that holds it. */
+  async openRevision(revisionNumber: number): Promise<void> {
+    const copy = await this.offlineStorage?.read()
+    if (copy?.revision.number === revisionNumber) this.showOfflineCopy(copy)
+    else this.showDownloadedScore(await this.downloadScore(revisionNumber))
   }
 
   /** Shows `editor`, whose base revision has just come from the server. */
@@ -48,23 +51,31 @@ export class ScoreLoader {
   }
 
   private async loadNewestRevision() {
-    if (!this.store.getState().isLoaded) await this.openOfflineCopy()
+    const copy = this.store.getState().isLoaded ? null : await this.offlineStorage?.read()
+    if (copy) this.showOfflineCopy(copy)
     const { isLoaded, editor } = this.store.getState()
     if (isLoaded && (await this.api.getRevisionNumber()) === editor.base.number) return
+
+    const score = await this.downloadScore()
+    const state = this.store.getState()
+    const isNewer = score.revision.number > state.editor.base.number
+    if (isNewer && !selectIsDirty(state) && !state.isBusy) this.showDownloadedScore(score)
+  }
+
+  private async downloadScore(revisionNumber?: number): Promise<Score> {
     const [revision, instruments] = await Promise.all([
-      this.api.getRevision(),
+      this.api.getRevision(revisionNumber),
       this.api.getInstruments(),
     ])
-    const state = this.store.getState()
-    if (selectIsDirty(state) || state.isBusy || revision.number <= state.editor.base.number) return
+    return { revision, instruments }
+  }
+
+  private showDownloadedScore({ revision, instruments }: Score) {
     this.store.setState({ instruments })
     this.setBase(createEditorState(revision))
   }
 
-  private async openOfflineCopy() {
-    const copy = await this.offlineStorage?.read()
-    if (!copy || this.store.getState().isLoaded) return
-    const { revision, instruments, chunks } = copy
+  private showOfflineCopy({ revision, instruments, chunks }: OfflineCopy) {
     this.chunkLoader = new ChunkLoader(this.api, revision, chunks)
     this.store.setState({ editor: createEditorState(revision), instruments, isLoaded: true })
   }

@@ -1,6 +1,7 @@
 import { describe, expect, test, vi } from 'vitest'
 import {
   connectSession,
+  createMemoryValue,
   NETWORK_ERROR,
   openScoreSession,
 } from '../../../dev/testing/openScoreSession'
@@ -101,13 +102,9 @@ describe('audio tracks', () => {
 
 describe('the offline copy', () => {
   async function reopenSession() {
-    let copy: OfflineCopy | null = null
-    const offlineStorage = {
-      read: async () => copy,
-      write: async (value: OfflineCopy) => void (copy = value),
-    }
+    const offlineStorage = createMemoryValue<OfflineCopy>()
     const { api } = await openScoreSession(notes, { offlineStorage })
-    await expect.poll(() => copy).not.toBeNull()
+    await expect.poll(offlineStorage.read).not.toBeNull()
     return { api, ...connectSession({ api, offlineStorage }) }
   }
 

@@ -4,12 +4,14 @@ import type { LoadTrack } from '../player/TrackDriver'
 import type { ScoreViewCommand, ScoreViewConnection, ScoreViewEvent } from '../protocol'
 import { t } from '../text'
 import type { AudioSource } from '../types'
-import { Editor } from './Editor'
+import { EditBackup } from './EditBackup'
+import { Editor, type UnsavedEdits } from './Editor'
 import { NoteActions } from './NoteActions'
-import { ScoreLoader, type OfflineStorage } from './ScoreLoader'
+import { ScoreLoader, type OfflineCopy } from './ScoreLoader'
 import { ScoreViewLink } from './ScoreViewLink'
 import { Selection } from './Selection'
 import { createScoreStore } from './state'
+import type { StoredValue } from './StoredValue'
 import { Transport } from './Transport'
 
 export const MIN_ZOOM = 0.6
@@ -19,7 +21,8 @@ export interface ScoreSessionOptions {
   api: ScoreApi
   isOwned: boolean
   loadTrack?: LoadTrack
-  offlineStorage?: OfflineStorage
+  offlineStorage?: StoredValue<OfflineCopy>
+  editStorage?: StoredValue<UnsavedEdits>
 }
 
 /** One open score: its state, and everything that a user can do with it. It has no view of its own. */
@@ -33,8 +36,9 @@ export class ScoreSession implements ScoreViewConnection {
   readonly selection: Selection
   readonly editor: Editor
   readonly noteActions: NoteActions
+  private readonly editBackup: EditBackup | undefined
 
-  constructor({ api, isOwned, loadTrack, offlineStorage }: ScoreSessionOptions) {
+  constructor({ api, isOwned, loadTrack, offlineStorage, editStorage }: ScoreSessionOptions) {
     const sendCommand = (command: ScoreViewCommand) => this.link.send(command)
     const loadSource = async (source: AudioSource) => {
       const request = api.getTrackRequest(source)
@@ -48,6 +52,14 @@ export class ScoreSession implements ScoreViewConnection {
     this.selection = new Selection(this.store, sendCommand, this.transport)
     this.editor = new Editor(this.store, api, this.loader)
     this.noteActions = new NoteActions(this.store, this.editor, this.selection)
+    this.editBackup =
+      editStorage && new EditBackup(this.store, editStorage, this.loader, this.editor)
+  }
+
+  /** Opens the score with any unsaved edits of an earlier session, or updates the open one. */
+  async loadScore(): Promise<void> {
+    await this.editBackup?.restoreEdits()
+    await this.loader.refresh()
   }
 
   attach(sendCommand: (command: ScoreViewCommand) => void): () => void {
@@ -65,7 +77,8 @@ export class ScoreSession implements ScoreViewConnection {
       case 'chunksNeeded':
         return void this.link.serveChunks(event.version, event.chunkIndices)
       case 'rendered':
-        return this.store.setState({ notationStatus: 'rendered' })
+        this.store.setState({ notationStatus: 'rendered' })
+        return this.link.prerenderOtherView()
       case 'renderFailed':
         console.error(`Engraving failed: ${event.message}`)
         return this.store.setState({ notationStatus: 'failed' })

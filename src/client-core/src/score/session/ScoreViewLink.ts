@@ -82,6 +82,16 @@ export class ScoreViewLink {
     if (this.isReady) this.sendCommand?.(command)
   }
 
+  /** Has an idle viewer prepare the TAB while it shows the notation, and the other way round. */
+  prerenderOtherView(): void {
+    const state = this.store.getState()
+    const hasTab = this.draft.revision.parts.some((part) => part.hasTab)
+    if (!hasTab || state.isEditing || state.status.state !== 'paused') return
+    const view = state.view === 'tab' ? 'notation' : 'tab'
+    const layout = buildLayout({ ...state, view }, this.draft)
+    if (layout) this.send({ type: 'prerenderLayout', layout })
+  }
+
   async serveChunks(version: number, chunkIndices: number[]): Promise<void> {
     if (version !== this.version) return
     if (this.store.getState().notationStatus === 'pending') {

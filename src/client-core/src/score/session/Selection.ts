@@ -15,7 +15,7 @@ import {
 } from './state'
 import type { Transport } from './Transport'
 
-/** Selecting notes, which sounds them, brings them into view and puts a resting cursor on them. */
+/** Selecting notes, which sounds them, brings them into view and moves a paused cursor to them. */
 export class Selection {
   constructor(
     private readonly store: ScoreStore,

@@ -12,7 +12,7 @@ import { listNotesById, listUncertainNotes } from '../viewer/selection'
 export type ScoreView = 'notation' | 'tab' | 'pianoRoll'
 
 export interface Notice {
-  tone: 'warning' | 'danger'
+  tone: 'info' | 'warning' | 'danger'
   message: string
 }
 
@@ -22,7 +22,7 @@ export interface ScoreState {
   /** Holds the saved revision and the one on screen, which are the same until an edit. */
   editor: EditorState
   isEditing: boolean
-  /** True while a save or a correction waits for the server; other edits are refused meanwhile. */
+  /** True while a save or a correction waits for the server; note edits are refused meanwhile. */
   isBusy: boolean
   notice: Notice | null
   stepTicks: number
