@@ -11,6 +11,7 @@ POINTS_PER_BEAT = 12
 RUBATO_RANGES = {METRONOMIC: (0, 0), STEADY: (0.04, 0.22), FLEXIBLE: (0.3, 0.9), FREE: (0.9, 2)}
 LOG_DEVIATIONS_BY_SPAN_BEATS = {0.34: 0.07, 1: 0.05, 3: 0.05, 12: 0.07}
 BEATS_PER_RITARDANDO = 16
+SLOW_START_PROBABILITY = 0.3
 MAX_LOG_SLOWING = 1.2
 
 
@@ -20,11 +21,16 @@ def simulate_time_map(rng: np.random.Generator, beats: BeatArray, onsets: RealAr
     `onsets` are sorted, distinct and in beats.
     """
     positions = np.arange(POINTS_PER_BEAT * len(beats)) / POINTS_PER_BEAT
+    has_rubato = timing in (FLEXIBLE, FREE)
     log_slowing = simulate_drift(rng, positions)
-    if timing in (FLEXIBLE, FREE):
-        log_slowing = log_slowing + simulate_phrasing(rng, positions, beats)
-        log_slowing += simulate_ritardandi(rng, positions, onsets)
-    factors = np.exp((rng.uniform(*RUBATO_RANGES[timing]) * log_slowing).clip(max=MAX_LOG_SLOWING))
+    if has_rubato:
+        log_slowing += simulate_phrasing(rng, positions, beats) + simulate_ritardandi(rng, positions, onsets)
+    log_slowing *= rng.uniform(*RUBATO_RANGES[timing])
+    if has_rubato and rng.random() < SLOW_START_PROBABILITY:
+        log_slowing += rng.uniform(0.2, 1) * np.exp(-abs(positions - onsets[0]) / rng.uniform(1, 3))
+    if rng.random() < (0.6 if has_rubato else 0.1):
+        log_slowing += simulate_section_end(rng, positions, beats)
+    factors = np.exp(log_slowing.clip(max=MAX_LOG_SLOWING))
     intervals_sec = beats["period_sec"].repeat(POINTS_PER_BEAT) / POINTS_PER_BEAT * factors / np.median(factors)
     return np.append(0, intervals_sec.cumsum())
 
@@ -59,3 +65,9 @@ def simulate_ritardandi(rng: np.random.Generator, positions: RealArray, onsets: 
         depth = min(rng.exponential(0.28), 0.8)
         log_slowing += depth * (positions < end) * np.exp(-abs(end - positions) / rng.uniform(0.5, 3))
     return log_slowing
+
+
+def simulate_section_end(rng: np.random.Generator, positions: RealArray, beats: BeatArray) -> RealArray:
+    """Slow down over a few measures before one barline, as even steady players do."""
+    end = rng.choice(np.flatnonzero(beats["index_in_measure"] == 0))
+    return np.interp(positions, [end - rng.uniform(3, 10), end], [0, rng.uniform(0.2, 0.75)], right=0)

@@ -9,7 +9,7 @@ Option = TypeVar("Option")
 
 
 def choose_option(rng: np.random.Generator, options: Sequence[Option]) -> Option:
-    return options[rng.integers(len(options))]
+    return options[int(rng.integers(len(options)))]
 
 
 def choose_weighted(rng: np.random.Generator, weights_by_option: Mapping[Option, float]) -> Option:

@@ -10,6 +10,7 @@ from scorelark.analysis.harmony.features import SLOTS_PER_BEAT, convert_beats_to
 from scorelark.analysis.harmony.labels import CHORD_TONES, QUALITIES
 from scorelark.analysis.harmony.spelling import spell_chord
 from scorelark.analysis.rhythm.note_array import (
+    PITCH_CLASS_BASIS,
     IndexArray,
     NoteArray,
     RealArray,
@@ -23,9 +24,12 @@ from scorelark.domain.pitch import Key
 SILENCE = -1
 TRIADS = [(root, QUALITY_INTERVALS[quality][:3]) for quality in QUALITIES for root in range(12)]
 HAS_SAME_TRIAD = np.array([[triad == other for other in TRIADS] for triad in TRIADS], np.float32)
+CHARACTERISTIC_TONES = CHORD_TONES & (np.arange(12) != (np.arange(len(CHORD_TONES))[:, None] + 7) % 12)
+"""All but a perfect fifth, which players often omit."""
+MISSING_TONE_PENALTY = 1.2
 SEVENTH_WEIGHT = 0.4
 PROBABILITY_FLOOR = 0.005
-DOWNBEAT_CHANGE_PENALTY, MID_MEASURE_CHANGE_PENALTY, WEAK_BEAT_CHANGE_PENALTY = 1.0, 2.0, 3.0
+DOWNBEAT_CHANGE_PENALTY, MID_MEASURE_CHANGE_PENALTY, WEAK_BEAT_CHANGE_PENALTY = 0.6, 1.3, 2.0
 MIN_SILENT_BEAT_COUNT = 4
 MIN_HARMONY_VOICE_COUNT = 1.8
 BASS_REGISTER_SEMITONES = 7
@@ -39,29 +43,44 @@ def find_chords(
     beat_count = len(chord_probabilities)
     slot_notes = convert_beats_to_slots(select_pitched_notes(notes), beat_count)
     roll = build_piano_roll(slot_notes, beat_count * SLOTS_PER_BEAT).reshape(beat_count, SLOTS_PER_BEAT, -1)
-    is_sounding = roll.any(axis=(1, 2))
+    is_sounding = np.asarray(roll.any(axis=(1, 2)))
     if not is_sounding.any():
         return {}
-    chords = decode_chords(chord_probabilities * is_sounding[:, None], indices_in_measure, meter)
+    scores = score_chords(chord_probabilities * is_sounding[:, None])
+    chords = find_stable_path(scores, list_change_penalties(indices_in_measure, meter))
+    for start, end in list_spans(chords):
+        chords[start:end] = choose_played_chord(scores[start:end], roll[start:end])
     chords[binary_opening(~is_sounding, np.ones(max(MIN_SILENT_BEAT_COUNT, meter.beat_count), bool))] = SILENCE
     first_beat, end_beat = find_first_chord_beat(roll, indices_in_measure), np.flatnonzero(is_sounding)[-1] + 1
-    change_beats = first_beat + 1 + np.flatnonzero(np.diff(chords[first_beat:end_beat]))
-    return {
-        int(start): name_chord(int(chords[start]), roll[start:end], key)
-        for start, end in pairwise([first_beat, *change_beats, end_beat])
-    }
+    spans = [(first_beat + start, first_beat + end) for start, end in list_spans(chords[first_beat:end_beat])]
+    return {start: name_chord(int(chords[start]), roll[start:end], key) for start, end in spans}
 
 
-def decode_chords(probabilities: RealArray, indices_in_measure: IndexArray, meter: TimeSignature) -> IndexArray:
-    """Return the class of each beat. A change needs more evidence on a weak beat, or if only the seventh changes."""
+def list_spans(chords: IndexArray) -> list[tuple[int, int]]:
+    """Return the start and the end of each run of one class."""
+    return list(pairwise([0, *(np.flatnonzero(np.diff(chords)) + 1).tolist(), len(chords)]))
+
+
+def score_chords(probabilities: RealArray) -> RealArray:
+    """Return log probabilities in which the triad matters more than the seventh."""
     scores = SEVENTH_WEIGHT * np.log(probabilities + PROBABILITY_FLOOR)
-    scores += (1 - SEVENTH_WEIGHT) * np.log(probabilities @ HAS_SAME_TRIAD + PROBABILITY_FLOOR)
-    penalties = np.select(
+    return np.asarray(scores + (1 - SEVENTH_WEIGHT) * np.log(probabilities @ HAS_SAME_TRIAD + PROBABILITY_FLOOR))
+
+
+def list_change_penalties(indices_in_measure: IndexArray, meter: TimeSignature) -> RealArray:
+    return np.select(
         [indices_in_measure == 0, 2 * indices_in_measure == meter.beat_count],
         [DOWNBEAT_CHANGE_PENALTY, MID_MEASURE_CHANGE_PENALTY],
         WEAK_BEAT_CHANGE_PENALTY,
     )
-    return find_stable_path(scores, penalties)
+
+
+def choose_played_chord(scores: RealArray, roll: NDArray[np.bool_]) -> int:
+    """Return the class of a span. The network also infers tones from the style, so prefer those that are played."""
+    is_missing = roll.any(axis=(0, 1)) @ PITCH_CLASS_BASIS == 0
+    missing_counts = (CHARACTERISTIC_TONES & is_missing).sum(axis=1)
+    penalty = MISSING_TONE_PENALTY if has_harmony(roll) else 0
+    return int((scores.mean(axis=0) - penalty * missing_counts).argmax())
 
 
 def find_stable_path(scores: RealArray, change_penalties: RealArray) -> IndexArray:

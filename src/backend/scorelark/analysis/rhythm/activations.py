@@ -8,13 +8,11 @@ from scipy.special import softmax
 from scorelark.analysis.inference import run_in_windows
 from scorelark.analysis.rhythm import labels
 from scorelark.analysis.rhythm.features import FRAME_RATE, LEADING_FRAME_COUNT, compute_beat_features
-from scorelark.analysis.rhythm.note_array import IndexArray, NoteArray, RealArray, transpose_notes
+from scorelark.analysis.rhythm.note_array import IndexArray, NoteArray, RealArray
 
 NETWORK_NAME = "beats"
 WINDOW_STEPS, MARGIN_STEPS = 800, 100
 TRAILING_SEC = 0.3
-TRANSPOSITIONS = (0, 4, -3)
-"""The network's errors differ between transpositions of the same notes, so their mean is more accurate."""
 
 
 @dataclass(frozen=True)
@@ -32,19 +30,23 @@ class BeatActivations:
     timing: RealArray
     """Shape (frame, timing)."""
 
+    @property
+    def beat(self) -> RealArray:
+        return 1 - self.event[:, labels.NO_BEAT]
+
+    @property
+    def steadiness(self) -> RealArray:
+        """The probability in each frame that the music has no rubato."""
+        return self.timing[:, labels.METRONOMIC] + self.timing[:, labels.STEADY]
+
 
 def compute_beat_activations(notes: NoteArray, time_scale: float | None) -> BeatActivations:
     """Run the network on notes in seconds. `time_scale` is as for `compute_beat_features`."""
     end_frame = LEADING_FRAME_COUNT + (notes["end"].max() + TRAILING_SEC) * FRAME_RATE
     step_count = int(end_frame / labels.FRAMES_PER_STEP) + 1
-    logits = []
-    for semitones in TRANSPOSITIONS:
-        frame_count = step_count * labels.FRAMES_PER_STEP
-        features = compute_beat_features(transpose_notes(notes, semitones), frame_count, time_scale)
-        logits.append(run_in_windows(NETWORK_NAME, features.reshape(step_count, -1), WINDOW_STEPS, MARGIN_STEPS))
-    event, phase, tempo, position, timing = (
-        softmax(np.mean(head_logits, axis=0), axis=-1) for head_logits in zip(*logits, strict=True)
-    )
+    features = compute_beat_features(notes, step_count * labels.FRAMES_PER_STEP, time_scale)
+    logits = run_in_windows(NETWORK_NAME, features.reshape(step_count, -1), WINDOW_STEPS, MARGIN_STEPS)
+    event, phase, tempo, position, timing = (softmax(head_logits, axis=-1) for head_logits in logits)
     return BeatActivations(
         event=event.reshape(-1, labels.EVENT_COUNT),
         phase=phase.reshape(-1, labels.PHASE_COUNT),

@@ -8,7 +8,7 @@ import numpy as np
 from scorelark.analysis.harmony.chords import find_chords
 from scorelark.analysis.harmony.keys import choose_key
 from scorelark.analysis.rhythm.interpretations import choose_interpretation
-from scorelark.analysis.rhythm.measures import choose_meter, combine_positions, find_indices_in_measure
+from scorelark.analysis.rhythm.measures import choose_meter, find_indices_in_measure
 from scorelark.analysis.rhythm.note_array import (
     IndexArray,
     NoteArray,
@@ -46,9 +46,9 @@ def analyze_notes(
 ) -> RhythmAnalysis:
     interpretation = choose_interpretation(notes, tempo_bpm, time_signature)
     beats, beat_notes, harmony = interpretation.beats, interpretation.notes, interpretation.harmony
-    positions = combine_positions(beats.position_probabilities, harmony.position)
+    positions = interpretation.position_probabilities
     meter = time_signature or choose_meter(positions[interpretation.played_beats])
-    indices_in_measure = find_indices_in_measure(positions, beats.downbeat_probabilities, meter.beat_count)
+    indices_in_measure = find_indices_in_measure(beats, positions, harmony.chord, meter.beat_count)
     is_swing = meter.denominator == 4 and detect_swing(beat_notes)
 
     key = choose_key(harmony.key, beat_notes)

@@ -3,15 +3,19 @@
 from dataclasses import dataclass
 
 import numpy as np
+from scipy.special import logit
 
 from scorelark.analysis.harmony.activations import HarmonyActivations, compute_harmony_activations
 from scorelark.analysis.harmony.labels import ON_BEAT
-from scorelark.analysis.rhythm.note_array import IndexArray, NoteArray, map_note_times
+from scorelark.analysis.rhythm.measures import combine_positions
+from scorelark.analysis.rhythm.note_array import IndexArray, NoteArray, RealArray, map_note_times
 from scorelark.analysis.rhythm.tempo import TempoProposal, propose_tempi
 from scorelark.analysis.rhythm.tracking import TrackedBeats, track_beats
 from scorelark.domain.meter import TimeSignature
 
-TEMPO_WEIGHT, FIT_WEIGHT, BEAT_WEIGHT = 1.0, 1.5, 3.0
+TEMPO_WEIGHT, FIT_WEIGHT, METER_CLARITY_WEIGHT = 0.45, 0.45, 1.25
+MAX_USUAL_TEMPO_BPM, FAST_TEMPO_PENALTY = 180, 5
+PROBABILITY_FLOOR = 0.002
 
 
 @dataclass(frozen=True)
@@ -27,6 +31,10 @@ class Interpretation:
         """The beats near an onset. The networks only guess about the others."""
         return np.unique(self.notes["start"].round().astype(int).clip(0, len(self.beats.times_sec) - 1))
 
+    @property
+    def position_probabilities(self) -> RealArray:
+        return combine_positions(self.beats.position_probabilities, self.harmony.position)
+
 
 def choose_interpretation(
     notes: NoteArray, tempo_bpm: float | None, time_signature: TimeSignature | None
@@ -40,7 +48,7 @@ def list_interpretations(
     proposals = [TempoProposal(np.array([60 / tempo_bpm]))] if tempo_bpm else propose_tempi(notes, time_signature)
     interpretations = []
     for proposal in proposals:
-        beats = track_beats(notes, proposal.block_periods_sec, time_signature, is_tempo_given=bool(tempo_bpm))
+        beats = track_beats(notes, proposal.block_periods_sec, is_tempo_given=bool(tempo_bpm))
         beat_notes = map_note_times(notes, beats.times_sec, np.arange(len(beats.times_sec), dtype=float))
         periods_sec = np.diff(beats.times_sec)
         harmony = compute_harmony_activations(beat_notes, np.append(periods_sec, periods_sec[-1]))
@@ -50,7 +58,12 @@ def list_interpretations(
 
 def score_interpretation(interpretation: Interpretation) -> float:
     played_beats = interpretation.played_beats
-    fit = interpretation.harmony.fit[played_beats, ON_BEAT].mean()
-    beat_probability = interpretation.beats.beat_probabilities[played_beats].mean()
-    evidence = np.log(np.array([interpretation.tempo_probability, fit, beat_probability]) + 1e-3)
-    return float(evidence @ [TEMPO_WEIGHT, FIT_WEIGHT, BEAT_WEIGHT])
+    fits = interpretation.harmony.fit[played_beats, ON_BEAT].clip(PROBABILITY_FLOOR, 1 - PROBABILITY_FLOOR)
+    meter_clarity = interpretation.position_probabilities[played_beats].max(axis=1).mean()
+    tempo_bpm = 60 / np.median(np.diff(interpretation.beats.times_sec))
+    return float(
+        TEMPO_WEIGHT * np.log(interpretation.tempo_probability)
+        + FIT_WEIGHT * logit(fits).mean()
+        + METER_CLARITY_WEIGHT * np.log(meter_clarity)
+        - FAST_TEMPO_PENALTY * max(0, np.log(tempo_bpm / MAX_USUAL_TEMPO_BPM))
+    )

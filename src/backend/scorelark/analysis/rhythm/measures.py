@@ -1,24 +1,27 @@
 """The meter and the downbeats of tracked beats."""
 
 import numpy as np
-from scipy.special import logit, softmax
+from scipy.special import logit
 
 from scorelark.analysis.rhythm import labels
 from scorelark.analysis.rhythm.note_array import IndexArray, RealArray
+from scorelark.analysis.rhythm.tracking import TrackedBeats
 from scorelark.domain.meter import TimeSignature
 from scorelark.domain.viterbi import find_cheapest_path
 
-HARMONY_NETWORK_WEIGHT = 0.3
 PROBABILITY_FLOOR = 0.02
-DOWNBEAT_WEIGHT = 0.5
-IRREGULAR_MEASURE_PENALTY = 20.0
+DOWNBEAT_WEIGHT, CHORD_CHANGE_WEIGHT = 0.2, 1.5
+"""These cues alone place the barlines of a meter without position classes, such as 5/4."""
+ANCHOR_BONUS = 0.8
+"""Per beat, for the barlines that put the start of the audio on a downbeat."""
+STEADY_IRREGULARITY_PENALTY, RUBATO_IRREGULARITY_PENALTY = 45, 14
+"""For a measure of another length. In rubato it usually absorbs a wrongly inserted beat."""
 
 
 def combine_positions(beat_network_positions: RealArray, harmony_network_positions: RealArray) -> RealArray:
-    """Return the weighted geometric mean of two networks' probabilities of shape (beat, position)."""
-    scores = (1 - HARMONY_NETWORK_WEIGHT) * np.log(beat_network_positions + 1e-6)
-    scores += HARMONY_NETWORK_WEIGHT * np.log(harmony_network_positions + 1e-6)
-    return np.asarray(softmax(scores, axis=1))
+    """Return the normalized geometric mean of two networks' probabilities of shape (beat, position)."""
+    means = np.sqrt((beat_network_positions + 1e-6) * (harmony_network_positions + 1e-6))
+    return np.asarray(means / means.sum(axis=1, keepdims=True))
 
 
 def choose_meter(position_probabilities: RealArray) -> TimeSignature:
@@ -27,14 +30,18 @@ def choose_meter(position_probabilities: RealArray) -> TimeSignature:
 
 
 def find_indices_in_measure(
-    position_probabilities: RealArray, downbeat_probabilities: RealArray, beat_count: int
+    beats: TrackedBeats, position_probabilities: RealArray, chord_probabilities: RealArray, beat_count: int
 ) -> IndexArray:
     """Return each beat's index in its measure. Persistent evidence for other barlines shortens one measure."""
     index_probabilities = position_probabilities @ labels.select_positions(beat_count) + 1e-9
     scores = np.log(index_probabilities / index_probabilities.sum(axis=1, keepdims=True) + PROBABILITY_FLOOR)
-    scores[:, 0] += DOWNBEAT_WEIGHT * logit(downbeat_probabilities.clip(PROBABILITY_FLOOR, 1 - PROBABILITY_FLOOR))
+    scores[:, 0] += DOWNBEAT_WEIGHT * logit(beats.downbeat_probabilities.clip(PROBABILITY_FLOOR, 1 - PROBABILITY_FLOOR))
+    scores[1:, 0] += CHORD_CHANGE_WEIGHT * abs(np.diff(chord_probabilities, axis=0)).sum(axis=1) / 2
+    if beats.anchor_distance_beats is not None:
+        rows = np.arange(len(scores))
+        scores[rows, (rows + beats.anchor_distance_beats) % beat_count] += ANCHOR_BONUS
     indices = np.arange(beat_count)
     transition_costs = np.full((beat_count, beat_count), np.inf)
-    transition_costs[:, 0] = IRREGULAR_MEASURE_PENALTY
+    transition_costs[:, 0] = STEADY_IRREGULARITY_PENALTY if beats.is_steady else RUBATO_IRREGULARITY_PENALTY
     transition_costs[indices, (indices + 1) % beat_count] = 0
     return np.array(find_cheapest_path(-scores, transition_costs))

@@ -27,6 +27,7 @@ OTHER_LEVEL_WEIGHT = 0.5
 PROBABILITY_FLOOR = 0.01
 TEMPO_CHANGE_PENALTY, PENALTY_PER_BIN = 3, 1
 REFINEMENT_RADIUS_BINS = 2
+MAX_ADDITIVE_EIGHTH_SEC = 0.43
 
 
 @dataclass(frozen=True)
@@ -86,8 +87,19 @@ def compute_period_probabilities(notes: NoteArray, time_signature: TimeSignature
     if time_signature is None:
         probabilities = joint_probabilities.sum(axis=1)
     else:
-        probabilities = joint_probabilities[:, labels.find_meter_index(time_signature)]
+        probabilities = select_meter(joint_probabilities, time_signature)
     has_onset = np.zeros(len(probabilities))
     has_onset[find_onset_frames(notes) // labels.FRAMES_PER_STEP] = 1
     weights = maximum_filter1d(has_onset, STEPS_PER_BLOCK) / (probabilities.sum(axis=1) + 1e-20) / STEPS_PER_BLOCK
     return np.add.reduceat(probabilities * weights[:, None], np.arange(0, len(weights), STEPS_PER_BLOCK))
+
+
+def select_meter(joint_probabilities: RealArray, time_signature: TimeSignature) -> RealArray:
+    """Reduce shape (step, meter, period) to (step, period). In 5/8 or 7/8, a slow pulse is that of two eighths."""
+    meter_index = labels.find_meter_index(time_signature)
+    probabilities = joint_probabilities[:, meter_index].copy()
+    if meter_index == labels.OTHER_METER_INDEX and time_signature.denominator == 8 and not time_signature.is_compound:
+        for slow_bin in np.flatnonzero(labels.PERIODS_SEC > MAX_ADDITIVE_EIGHTH_SEC)[::-1]:
+            probabilities[:, slow_bin - BINS_PER_OCTAVE] += probabilities[:, slow_bin]
+            probabilities[:, slow_bin] = 0
+    return probabilities

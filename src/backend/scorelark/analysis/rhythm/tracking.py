@@ -7,14 +7,12 @@ import numpy as np
 from scorelark.analysis.rhythm import labels
 from scorelark.analysis.rhythm.activations import BeatActivations, compute_beat_activations, find_onset_frames
 from scorelark.analysis.rhythm.alignment import align_to_onsets, smooth_steady_beats
+from scorelark.analysis.rhythm.anchoring import find_anchored_beats
 from scorelark.analysis.rhythm.beat_search import search_beats
 from scorelark.analysis.rhythm.features import FRAME_RATE, LEADING_FRAME_COUNT
 from scorelark.analysis.rhythm.note_array import IndexArray, NoteArray, RealArray, map_note_times, map_times
 from scorelark.analysis.rhythm.tempo import build_normalization
-from scorelark.domain.meter import TimeSignature
 
-KNOWN_BEAT_COUNTS = sorted({meter.beat_count for meter in labels.METERS})
-MIN_BEAT_COUNT_PROBABILITY = 0.15
 MAX_GIVEN_TEMPO_RATIO = 1.18
 ANTICIPATION_FRAMES = 3
 """A first note that is at most this early belongs to the following beat."""
@@ -27,43 +25,34 @@ class TrackedBeats:
     position_probabilities: RealArray
     """Shape (beat, position in the measure)."""
     downbeat_probabilities: RealArray
-    beat_probabilities: RealArray
+    is_steady: bool
+    anchor_distance_beats: int | None
+    """The number of beats from time 0 to the first of `times_sec`, if the audio starts exactly on a beat."""
 
 
-def track_beats(
-    notes: NoteArray, block_periods_sec: RealArray, time_signature: TimeSignature | None, is_tempo_given: bool
-) -> TrackedBeats:
+def track_beats(notes: NoteArray, block_periods_sec: RealArray, is_tempo_given: bool) -> TrackedBeats:
     """Track the beats of at least one note in seconds."""
     normalization = build_normalization(block_periods_sec)
     normalized_notes = map_note_times(notes, normalization.performed_times_sec, normalization.normalized_times_sec)
     activations = compute_beat_activations(normalized_notes, normalization.time_scale)
     onset_frames = find_onset_frames(normalized_notes)
-    timing = activations.timing[onset_frames].mean(axis=0)
 
-    beat_counts = list_beat_counts(activations.position[onset_frames].mean(axis=0), time_signature)
-    frames = search_beats(activations, timing, beat_counts)
+    frames = search_beats(activations, onset_frames)
     if is_tempo_given:
         frames = enforce_normalized_tempo(frames, activations, onset_frames[0])
-    first_index = np.searchsorted(frames, onset_frames[0] + ANTICIPATION_FRAMES, side="right") - 1
+    anchored_frames = find_anchored_beats(frames, onset_frames, activations.beat)
+    if anchored_frames is not None:
+        frames = anchored_frames
+    first_index = int(np.searchsorted(frames, onset_frames[0] + ANTICIPATION_FRAMES, side="right")) - 1
     frames = frames[first_index:]
 
     normalized_times_sec = (frames - LEADING_FRAME_COUNT) / FRAME_RATE
     times_sec = map_times(normalized_times_sec, normalization.normalized_times_sec, normalization.performed_times_sec)
-    times_sec = align_to_onsets(times_sec, notes["start"])
-    if timing[labels.METRONOMIC] + timing[labels.STEADY] > 0.5:
-        times_sec = smooth_steady_beats(times_sec)
-    return TrackedBeats(times_sec, *sample_measure_evidence(activations, frames))
-
-
-def list_beat_counts(position_probabilities: RealArray, time_signature: TimeSignature | None) -> list[int]:
-    """Return the measure lengths that are worth a search, or 1 for a length that the network has no classes for."""
-    if time_signature:
-        return [time_signature.beat_count if time_signature.beat_count in KNOWN_BEAT_COUNTS else 1]
-    return [
-        beat_count
-        for beat_count in KNOWN_BEAT_COUNTS
-        if (position_probabilities @ labels.select_positions(beat_count)).sum() > MIN_BEAT_COUNT_PROBABILITY
-    ]
+    is_steady_beat = activations.steadiness.take(frames, mode="clip") > 0.5
+    times_sec = smooth_steady_beats(align_to_onsets(times_sec, notes["start"]), is_steady_beat)
+    is_steady = bool(is_steady_beat.mean() > 0.5)
+    anchor_distance_beats = None if anchored_frames is None else first_index
+    return TrackedBeats(times_sec, *sample_measure_evidence(activations, frames), is_steady, anchor_distance_beats)
 
 
 def enforce_normalized_tempo(frames: IndexArray, activations: BeatActivations, first_onset_frame: int) -> IndexArray:
@@ -74,10 +63,9 @@ def enforce_normalized_tempo(frames: IndexArray, activations: BeatActivations, f
     return np.arange(first_onset_frame, len(activations.event) + period, period)
 
 
-def sample_measure_evidence(activations: BeatActivations, frames: IndexArray) -> tuple[RealArray, RealArray, RealArray]:
-    """Return each beat's position probabilities, and its probabilities of being a downbeat and of being a beat."""
+def sample_measure_evidence(activations: BeatActivations, frames: IndexArray) -> tuple[RealArray, RealArray]:
+    """Return each beat's position probabilities, and its probability of being a downbeat."""
     inner_frames = frames + np.diff(frames, append=frames[-1]) // 3
     events = activations.event.take(frames, axis=0, mode="clip") + 1e-6
     downbeat_probabilities = events[:, labels.DOWNBEAT] / (events[:, labels.DOWNBEAT] + events[:, labels.WEAK_BEAT])
-    position_probabilities = activations.position.take(inner_frames, axis=0, mode="clip")
-    return position_probabilities, downbeat_probabilities, 1 - events[:, labels.NO_BEAT]
+    return activations.position.take(inner_frames, axis=0, mode="clip"), downbeat_probabilities
