@@ -24,16 +24,20 @@ from scorelark.domain.instruments import INSTRUMENTS
 UNASSIGNED = -1
 BEAM_WIDTH = 16
 MAX_NOTE_CONFIDENCE = 0.98
+MIN_REPETITION_LOGIT = 1.0
+MAX_TIE_GAP_SEC = 0.01
 
 # Scores are log odds against leaving the note out.
-MELODIC_NOTE_BONUS = 1.5
-DURATION_WEIGHT = 1.0
+MELODIC_NOTE_BONUS = 1.2
+FREE_LINE_BONUS = 0.8
+"""A note is missed more in a melody than in a chord, so a line that is free to play it wins a close decision."""
+DURATION_WEIGHT = 0.5
 REFERENCE_DURATION_SEC = 0.25
-VALIDITY_WEIGHT = 0.0
+VALIDITY_WEIGHT = 0.6
 AFFINITY_WEIGHT = 0.6
 OUT_OF_RANGE_COST = 3.0
 DOUBLE_STOP_COST = 4.0
-OVERLAP_COST = 4.0
+OVERLAP_COST = 3.0
 FULL_OVERLAP_SEC = 0.3
 LEAP_COST_PER_SEMITONE = 0.1
 FREE_LEAP_SEMITONES = 4
@@ -49,14 +53,44 @@ def assign_notes(evidence: NoteEvidence, players: Sequence[Player], constraints:
     # Polyphonic instruments put no constraint on a note, so each note's best one is its alternative to the lines.
     polyphonic_scores = np.where(is_line, -np.inf, scores)
     labels = np.where(polyphonic_scores.max(axis=1) >= 0, polyphonic_scores.argmax(axis=1), UNASSIGNED)
-    gains = scores[:, is_line] - polyphonic_scores.max(axis=1, keepdims=True).clip(min=0)
+    gains = scores[:, is_line] - (polyphonic_scores.max(axis=1, keepdims=True) - FREE_LINE_BONUS).clip(min=0)
     contested = np.flatnonzero((gains > 0).any(axis=1))
     can_double_stop = np.array([INSTRUMENTS[player.instrument].max_polyphony > 1 for player in players])
     chord_costs = np.where(can_double_stop, DOUBLE_STOP_COST, np.inf)[is_line]
     line_labels = search_lines(evidence.notes[contested], gains[contested], chord_costs)
     is_in_line = line_labels != UNASSIGNED
     labels[contested[is_in_line]] = np.flatnonzero(is_line)[line_labels[is_in_line]]
-    return [evidence.notes[labels == index] for index in range(len(players))]
+    return [
+        join_fragments(evidence, labels, index) if is_line[index] else evidence.notes[labels == index]
+        for index in range(len(players))
+    ]
+
+
+def compute_note_logits(evidence: NoteEvidence) -> RealArray:
+    """Return the log odds that each note was played, according to the note network and the part network."""
+    onset_logits = logit(evidence.notes["confidence"].clip(max=MAX_NOTE_CONFIDENCE))
+    return np.asarray(onset_logits + VALIDITY_WEIGHT * evidence.validity_logits)
+
+
+def join_fragments(evidence: NoteEvidence, labels: IndexArray, player_index: int) -> NoteTable:
+    """Return a line's notes, each extended over its doubtful repetitions, which other players' attacks cause."""
+    notes = evidence.notes.copy()
+    is_kept = labels == player_index
+    is_doubtful = (labels == UNASSIGNED) | (is_kept & (compute_note_logits(evidence) < MIN_REPETITION_LOGIT))
+    previous_index = None
+    for index in np.flatnonzero(is_kept | is_doubtful).tolist():
+        if previous_index is not None and is_doubtful[index] and is_continuation(notes[previous_index], notes[index]):
+            notes["end_sec"][previous_index] = notes["end_sec"][index]
+            is_kept[index] = False
+        elif is_kept[index]:
+            previous_index = index
+    return np.asarray(notes[is_kept])
+
+
+def is_continuation(previous_note: np.void, note: np.void) -> bool:
+    return bool(
+        note["pitch"] == previous_note["pitch"] and note["start_sec"] - previous_note["end_sec"] < MAX_TIE_GAP_SEC
+    )
 
 
 def score_assignments(evidence: NoteEvidence, players: Sequence[Player], constraints: PlayerConstraints) -> RealArray:
@@ -64,8 +98,7 @@ def score_assignments(evidence: NoteEvidence, players: Sequence[Player], constra
     notes = evidence.notes
     affinities = compute_note_affinities(evidence, [player.note_indices for player in players])
     scores = AFFINITY_WEIGHT * (affinities - affinities.max(axis=1, keepdims=True))
-    note_scores = MELODIC_NOTE_BONUS + logit(notes["confidence"].clip(max=MAX_NOTE_CONFIDENCE))
-    note_scores += VALIDITY_WEIGHT * evidence.validity_logits
+    note_scores = MELODIC_NOTE_BONUS + compute_note_logits(evidence)
     note_scores += DURATION_WEIGHT * np.log(get_durations_sec(notes) / REFERENCE_DURATION_SEC)
     # No line supports or contradicts a polyphonic instrument's note, so the note network's decision stands.
     polyphonic_note_scores = np.where(notes["confidence"] >= MIN_CONFIDENCE, note_scores.clip(min=0), -np.inf)

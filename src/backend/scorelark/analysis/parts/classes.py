@@ -4,8 +4,8 @@ import numpy as np
 
 from scorelark.domain.instruments import INSTRUMENTS
 
-INSTRUMENT_CODES = tuple(code for code, instrument in INSTRUMENTS.items() if not instrument.is_drums)
-"""The network's output order. A change of the catalogue needs a new network."""
+INSTRUMENT_CODES = tuple(sorted(code for code, instrument in INSTRUMENTS.items() if not instrument.is_drums))
+"""The network's output order. A new instrument in the catalogue needs a new network."""
 MAX_MELODIC_POLYPHONY = 2
 
 

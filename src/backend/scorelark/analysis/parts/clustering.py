@@ -13,7 +13,7 @@ SEGMENT_NOTE_COUNT = 256
 SEGMENTS_PER_LEVEL = 4
 MIN_SEGMENT_AFFINITY = 1.5
 """Only clear merges are made within a segment, where most of the recording is out of view."""
-MIN_AFFINITY = 0.0
+MIN_AFFINITY = -0.4
 TIMBRE_WEIGHT = 1.0
 """The number of note pairs that a note's timbre is worth. Timbre alone links the notes on either side of a rest."""
 MAX_CLUSTER_COUNT = 16

@@ -11,6 +11,7 @@ from scorelark.analysis.parts.clustering import Cluster
 from scorelark.analysis.parts.constraints import PlayerConstraints
 from scorelark.analysis.parts.evidence import NoteEvidence
 from scorelark.analysis.parts.note_table import RealArray, get_durations_sec, measure_polyphonic_fraction
+from scorelark.analysis.parts.registers import compute_register_penalties
 
 MAX_WEIGHTED_DURATION_SEC = 0.6
 OUT_OF_RANGE_PENALTY = 12
@@ -33,6 +34,7 @@ def compute_instrument_probabilities(
         weights = notes["confidence"] * get_durations_sec(notes).clip(max=MAX_WEIGHTED_DURATION_SEC)
         note_scores = evidence.log_probabilities[cluster] - OUT_OF_RANGE_PENALTY * is_out_of_range
         cluster_scores[:] = np.average(note_scores, axis=0, weights=weights)
+        cluster_scores[:] -= compute_register_penalties(float(np.median(pitches)))
         cluster_scores[IS_MELODIC] -= POLYPHONY_PENALTY * measure_polyphonic_fraction(notes)
     scores[:, np.isin(INSTRUMENT_CODES, constraints.named_instruments)] += NAMED_INSTRUMENT_BONUS
     scores[:, ~np.isin(INSTRUMENT_CODES, list(constraints.allowed_instruments))] = -np.inf

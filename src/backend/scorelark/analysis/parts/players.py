@@ -18,8 +18,14 @@ from scorelark.analysis.parts.note_table import (
     measure_concurrency,
     measure_polyphonic_fraction,
 )
+from scorelark.analysis.stems.groups import StemGroup, get_stem_group
+from scorelark.domain.instruments import INSTRUMENTS
 
 MAX_LINE_POLYPHONIC_FRACTION = 0.3
+MAX_POLYPHONIC_FRACTIONS = {1: MAX_LINE_POLYPHONIC_FRACTION / 2, 2: MAX_LINE_POLYPHONIC_FRACTION}
+"""By the instrument's polyphony: how much of one player's time may have several notes, false ones included."""
+MIN_CERTAIN_NOTE_COUNT = 20
+"""The largest cluster has no better part to join, and this many notes are not all false."""
 MIN_SPLIT_NOTE_COUNT = 12
 SPLIT_NEIGHBOUR_COUNT = 8
 MAX_ALTERNATING_CONCURRENCY = 0.25
@@ -73,11 +79,9 @@ def propose_clusters(evidence: NoteEvidence, constraints: PlayerConstraints) -> 
 
 
 def has_several_lines(evidence: NoteEvidence, cluster: Cluster, constraints: PlayerConstraints) -> bool:
-    return (
-        len(cluster) >= MIN_SPLIT_NOTE_COUNT
-        and measure_polyphonic_fraction(evidence.notes[cluster]) > MAX_LINE_POLYPHONIC_FRACTION
-        and is_melodic(choose_instrument(compute_instrument_probabilities(evidence, [cluster], constraints)[0]))
-    )
+    instrument = choose_instrument(compute_instrument_probabilities(evidence, [cluster], constraints)[0])
+    max_fraction = MAX_POLYPHONIC_FRACTIONS.get(INSTRUMENTS[instrument].max_polyphony, 1)
+    return len(cluster) >= MIN_SPLIT_NOTE_COUNT and measure_polyphonic_fraction(evidence.notes[cluster]) > max_fraction
 
 
 def split_upper_line(evidence: NoteEvidence, cluster: Cluster) -> list[Cluster]:
@@ -104,6 +108,8 @@ def describe_players(
     probabilities = compute_instrument_probabilities(evidence, clusters, constraints)
     confidences = predict_confidences(evidence, clusters)
     sizes = np.array([len(cluster) for cluster in clusters])
+    if sizes.max() >= MIN_CERTAIN_NOTE_COUNT:
+        confidences[sizes.argmax()] = max(confidences[sizes.argmax()], MIN_PART_CONFIDENCE)
     named_instruments = match_named_players(probabilities, confidences * np.sqrt(sizes / sizes.max()), constraints)
     return [
         Player(named_instruments[index], cluster, confidence=1, is_named=True)
@@ -136,7 +142,9 @@ def find_same_player_pair(
 
 
 def can_share_instrument(first: Player, second: Player, constraints: PlayerConstraints) -> bool:
-    """Return whether two simultaneous clusters are likelier one polyphonic instrument than two of a kind."""
+    """Return whether two simultaneous clusters are likelier one instrument than two of a kind."""
+    if get_stem_group(first.instrument) is get_stem_group(second.instrument) is StemGroup.BASS:
+        return True
     timbre_class = get_timbre_class(first.instrument)
     if is_melodic(first.instrument) or timbre_class != get_timbre_class(second.instrument):
         return False

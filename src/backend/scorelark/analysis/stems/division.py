@@ -32,7 +32,7 @@ def divide_group(magnitudes: FloatArray, parts: Sequence[PerformedPart]) -> Iter
 
     def estimate_power(part_index: int) -> FloatArray:
         is_selected = part_indices == part_index
-        return np.square(activations[:, is_selected] @ templates[is_selected] + np.float32(MAGNITUDE_FLOOR))
+        return np.asarray(np.square(activations[:, is_selected] @ templates[is_selected] + MAGNITUDE_FLOOR))
 
     total_power = sum(map(estimate_power, range(len(parts))))
     return (estimate_power(part_index) / total_power for part_index in range(len(parts)))

@@ -19,9 +19,11 @@ BAND_COUNT = 224
 HIGHEST_BAND_HZ = 12_000
 BAND_KNEE_HZ = 1000
 """Bands are about one bin wide below this frequency, and logarithmically spaced above it."""
-BAND_CENTERS_HZ = BAND_KNEE_HZ * np.expm1(np.linspace(0, np.log1p(HIGHEST_BAND_HZ / BAND_KNEE_HZ), BAND_COUNT))
+BAND_SCALE_HZ = BAND_KNEE_HZ * np.expm1(np.linspace(0, np.log1p(HIGHEST_BAND_HZ / BAND_KNEE_HZ), BAND_COUNT))
+BAND_CENTER_BINS = np.round(BAND_SCALE_HZ * FFT_SIZE / SAMPLE_RATE).astype(int)
 BIN_FREQUENCIES_HZ = fft.rfftfreq(FFT_SIZE, 1 / SAMPLE_RATE)
-ANALYZED_BIN_COUNT = int(np.searchsorted(BIN_FREQUENCIES_HZ, HIGHEST_BAND_HZ))
+BAND_CENTERS_HZ = BIN_FREQUENCIES_HZ[BAND_CENTER_BINS]
+ANALYZED_BIN_COUNT = int(BAND_CENTER_BINS[-1]) + 1
 EXTRAPOLATION_BAND_COUNT = 16
 """The bins above `HIGHEST_BAND_HZ` take the mean of this many of the highest bands."""
 MONO_POWER_RATIO = 1e-3
@@ -71,7 +73,7 @@ def find_channel_rotation(samples: StereoSamples) -> FloatArray:
     if minor_power <= MONO_POWER_RATIO * major_power:
         return np.ascontiguousarray(axes.T[::-1], np.float32)
     polarity = -1 if covariance[0, 1] < -covariance.trace() / 4 else 1
-    return (np.array([[1, polarity], [1, -polarity]]) / np.sqrt(2)).astype(np.float32)
+    return np.array([[1, polarity], [1, -polarity]], np.float32) * np.float32(0.5**0.5)
 
 
 def compute_spectrum(samples: StereoSamples, rotation: FloatArray, frames: slice) -> Spectrum:

@@ -46,7 +46,7 @@ def track_pitch(samples: FloatArray) -> PitchResult:
 
 
 def convert_hz_to_pitch(frequencies_hz: NDArray[np.floating]) -> NDArray[np.floating]:
-    return A4_PITCH + 12 * np.log2(frequencies_hz / A4_HZ)
+    return np.asarray(A4_PITCH + 12 * np.log2(frequencies_hz / A4_HZ))
 
 
 def convert_pitch_to_hz(pitches: NDArray[np.floating]) -> NDArray[np.floating]:

@@ -32,6 +32,8 @@ from scorelark.domain.performance import PerformedPart
 MIN_NAMED_SINGER_CONFIDENCE = 0.02
 MIN_PHRASE_VOCAL_PROBABILITY = 0.05
 PHRASE_NOTE_COUNT = 48
+MIN_SOLO_TUNING_SEMITONES = 1 / 3
+"""An unaccompanied singer drifts, so the nearest semitone is a better guess than a smaller tuning correction."""
 
 
 @dataclass(frozen=True)
@@ -57,7 +59,8 @@ def extract_lead_vocal(
         return VocalExtraction(evidence, players)
     if is_named and not drum_parts and is_single_line(evidence, players):
         contour = track_pitch(downmix_to_mono(samples, CONTOUR_SAMPLE_RATE))
-        vocal_parts = build_vocal_parts(contour, tuning_semitones, 1)
+        is_between_semitones = abs(tuning_semitones) >= MIN_SOLO_TUNING_SEMITONES
+        vocal_parts = build_vocal_parts(contour, tuning_semitones if is_between_semitones else 0, confidence=1)
         return VocalExtraction(evidence, () if vocal_parts else players, vocal_parts)
     group_masks = predict_group_masks(samples, [*build_provisional_parts(evidence, players), *drum_parts])
     sung_line = read_sung_line(samples, group_masks, evidence)

@@ -1,0 +1,73 @@
+import numpy as np
+import pytest
+from scipy import signal
+from scipy.ndimage import uniform_filter1d
+
+from scorelark.analysis.vocals.contour import convert_pitch_to_hz
+from scorelark.audio.samples import SAMPLE_RATE
+from scorelark.audio.synthesis import synthesize_parts
+from scorelark.domain.instruments import Mode
+from tests.parts.support import build_stereo, compute_onset_f1, list_instruments, transcribe_samples
+from tests.support.factories import build_performed_part
+
+MELODY = build_performed_part("vocals", "E4:1 F4 G4:2 | A4:1 G4 E4 D4 | F4:2 E4:1 D4 | B3 D4 C4:2").notes
+BAND = (
+    build_performed_part("piano", "C3+E3+G3:1*8 | D3+F3+A3*4 | B2+D3+G3*2 C3+E3+G3:2"),
+    build_performed_part("bass_guitar", "C2:1 G1 C2 G1 | C2 G1 C2 C#2 | D2 A1 D2 A1 | G1 B1 C2:2"),
+    build_performed_part("drums", "C2:1 D2 " * 8, "F#2:0.5*32"),
+)
+VOWEL_FORMANTS_HZ = ((750, 1200, 2700), (450, 1900, 2700), (480, 850, 2700))
+FORMANT_BANDWIDTH_HZ = 130
+SAMPLE_COUNT = 9 * SAMPLE_RATE
+
+
+def synthesize_voice(tuning_semitones=0):
+    """Sing `MELODY` on changing vowels, with a scoop into each note and a wide vibrato."""
+    samples = np.zeros(SAMPLE_COUNT)
+    for index, note in enumerate(MELODY):
+        times_sec = np.arange(0, note.duration_sec, 1 / SAMPLE_RATE)
+        ornaments = 0.6 * np.sin(2 * np.pi * 5.7 * times_sec) - 2 * np.exp(-times_sec / 0.03)
+        phases = 2 * np.pi * convert_pitch_to_hz(note.pitch_midi + tuning_semitones + ornaments).cumsum() / SAMPLE_RATE
+        source = sum(np.sin(harmonic * phases) / harmonic for harmonic in range(1, 20))
+        source *= uniform_filter1d(np.ones(len(source)), SAMPLE_RATE // 20, mode="constant") ** 4
+        for formant_hz in VOWEL_FORMANTS_HZ[index % len(VOWEL_FORMANTS_HZ)]:
+            resonator = signal.iirpeak(formant_hz, formant_hz / FORMANT_BANDWIDTH_HZ, fs=SAMPLE_RATE)
+            samples[round(note.start_sec * SAMPLE_RATE) :][: len(source)] += signal.lfilter(*resonator, source)
+    return build_stereo(0.1 * samples / samples.std())
+
+
+@pytest.fixture(scope="module")
+def song():
+    band = synthesize_parts(BAND)[:SAMPLE_COUNT]
+    return 0.1 * band / band.std() + synthesize_voice()
+
+
+@pytest.fixture(scope="module")
+def song_parts(song):
+    return transcribe_samples(song).selected_parts
+
+
+def test_singer_is_found_with_the_band(song_parts):
+    assert list_instruments(song_parts).count("vocals") == 1
+    assert len(song_parts) == 1 + len(BAND)
+
+
+def test_singer_has_one_note_for_each_sung_pitch(song_parts):
+    assert compute_onset_f1(MELODY, song_parts[0].notes) >= 0.9
+
+
+def test_sung_notes_are_in_no_other_part(song_parts):
+    assert compute_onset_f1(MELODY, [note for part in song_parts[1:] for note in part.notes]) == 0
+
+
+def test_single_mode_returns_the_sung_line_of_a_song(song):
+    [part] = transcribe_samples(song, Mode.SINGLE, "vocals").selected_parts
+
+    assert compute_onset_f1(MELODY, part.notes) >= 0.9
+
+
+@pytest.mark.parametrize("tuning_semitones", [0, -0.3])
+def test_unaccompanied_voice_has_one_note_for_each_sung_pitch(tuning_semitones):
+    [part] = transcribe_samples(synthesize_voice(tuning_semitones), Mode.SINGLE, "vocals").selected_parts
+
+    assert [note.pitch_midi for note in part.notes] == [note.pitch_midi for note in MELODY]

@@ -1,0 +1,1 @@
+"""Training of the part network, and calibration of the confidence of parts and singers."""

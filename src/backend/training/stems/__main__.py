@@ -1,0 +1,54 @@
+"""`python -m training.stems train` and `python -m training.stems export`."""
+
+from pathlib import Path
+from typing import Any
+
+import click
+import numpy as np
+import torch
+
+from scorelark.analysis.inference import WEIGHTS_DIRECTORY
+from scorelark.analysis.stems.features import CHANNEL_COUNT
+from scorelark.analysis.stems.masks import NETWORK_NAME
+from scorelark.analysis.stems.transform import BAND_COUNT
+from training.checkpoints import load_weights
+from training.data.bank import Split
+from training.data.prepare import EXISTING_DIRECTORY
+from training.export import export_network
+from training.loop import TrainingSettings, add_training_options, train_network
+from training.rendering.renderer import Renderer
+from training.stems.examples import FRAME_COUNT, generate_batches
+from training.stems.loss import compute_losses
+from training.stems.model import StemInference, StemModel
+
+
+@click.group()
+def main() -> None:
+    """Train and export the stem network."""
+
+
+@main.command("train")
+@click.argument("data_directory", type=EXISTING_DIRECTORY)
+@click.option("--seed", default=0, show_default=True)
+@add_training_options
+def train_stem_network(data_directory: Path, seed: int, **settings: Any) -> None:
+    """Train on clips that are rendered from DATA_DIRECTORY."""
+    torch.manual_seed(seed)
+    batches = generate_batches(np.random.default_rng(seed), Renderer(data_directory, Split.TRAIN))
+    train_network(StemModel(), batches, compute_losses, TrainingSettings(**settings))
+
+
+@main.command("export")
+@click.argument("checkpoint_file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
+@click.option("--output-directory", type=EXISTING_DIRECTORY, default=WEIGHTS_DIRECTORY)
+def export_stem_network(checkpoint_file: Path, output_directory: Path) -> None:
+    """Export CHECKPOINT_FILE, by default as the engine's network."""
+    model = StemModel()
+    load_weights(model, checkpoint_file)
+    inputs = {"features": torch.rand(CHANNEL_COUNT, FRAME_COUNT, BAND_COUNT)}
+    onnx_file = output_directory / f"{NETWORK_NAME}.onnx"
+    export_network(StemInference(model), inputs, ["masks"], {"features": {1: "frame"}}, onnx_file)
+
+
+if __name__ == "__main__":
+    main()
