@@ -46,7 +46,7 @@ def transcribe_parts(
     spectrogram = compute_spectrogram(downmix_to_mono(samples, SPECTROGRAM_SAMPLE_RATE))
     detection = detect_notes(spectrogram, lambda fraction: report_progress(NOTE_TIME_FRACTION * fraction))
     drum_hits = detect_drums(samples)
-    if (probability := predict_music_probability(spectrogram, detection.notes + drum_hits)) < MIN_MUSIC_PROBABILITY:
+    if (probability := predict_music_probability(spectrogram, detection.notes, drum_hits)) < MIN_MUSIC_PROBABILITY:
         message = f"musicProbability={probability:.2f} is below minimum={MIN_MUSIC_PROBABILITY}"
         raise EngineError(EngineErrorCode.NO_MUSIC_DETECTED, message)
     parts, group_masks = build_drum_parts(drum_hits), None

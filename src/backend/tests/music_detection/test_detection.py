@@ -28,6 +28,11 @@ def generate_rumble():
     return signal.lfilter([0.1], [1, -0.99], generate_white_noise(), axis=0).astype(np.float32)
 
 
+def generate_motor_hum():
+    phases = 2 * np.pi * 100 * build_times_sec(SAMPLE_COUNT / SAMPLE_RATE)
+    return generate_rumble() + build_stereo(0.1 * np.sin(phases) + 0.05 * np.sin(2 * phases))
+
+
 def generate_applause():
     rng = np.random.default_rng(0)
     clap = rng.normal(0, 0.05, 2000) * np.exp(-np.arange(2000) / 250)
@@ -44,7 +49,8 @@ def is_music(samples):
 
 
 @pytest.mark.parametrize(
-    "get_samples", [generate_silence, generate_white_noise, generate_rumble, generate_applause, load_speech]
+    "get_samples",
+    [generate_silence, generate_white_noise, generate_rumble, generate_motor_hum, generate_applause, load_speech],
 )
 def test_recording_without_music_is_rejected(get_samples):
     with pytest.raises(EngineError) as error:

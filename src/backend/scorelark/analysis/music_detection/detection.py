@@ -7,7 +7,7 @@ from scipy.special import expit
 
 from scorelark.analysis.inference import FloatArray, run_network
 from scorelark.analysis.music_detection.features import EPSILON, compute_window_features
-from scorelark.analysis.spectrogram import FRAME_RATE, Spectrogram, expand_magnitudes
+from scorelark.analysis.spectrogram import BINS_PER_SEMITONE, FRAME_RATE, LOWEST_PITCH, Spectrogram, expand_magnitudes
 from scorelark.domain.performance import PerformedNote
 
 NETWORK_NAME = "music_detection"
@@ -25,16 +25,22 @@ MIN_TRANSCRIBED_FRACTION = 0.4
 UNTRANSCRIBED_PENALTY = 8.0
 """A machine may have a pitch and a pulse, but the note and drum networks find little in it."""
 RELEASE_SEC = 0.1
+BACKGROUND_QUANTILE = 0.1
+MIN_NOTE_RISE = 0.2
+"""In log magnitude, about 5 dB."""
 
 
-def predict_music_probability(spectrogram: Spectrogram, notes: Sequence[PerformedNote]) -> float:
-    """Return the probability that the most musical passage is music, given the detected `notes` and drum hits."""
+def predict_music_probability(
+    spectrogram: Spectrogram, notes: Sequence[PerformedNote], drum_hits: Sequence[PerformedNote]
+) -> float:
+    """Return the probability that the most musical passage of the recording is music."""
     log_magnitudes = spectrogram.log_magnitudes
     levels = log_magnitudes.max(axis=(1, 2))
     windows = split_windows(levels)
     features = np.array([compute_window_features(log_magnitudes[window]) for window in windows])
     [logits] = run_network(NETWORK_NAME, features=features)
-    transcribed_fractions = measure_transcribed_fractions(levels, notes, windows)
+    events = [*remove_hum_notes(log_magnitudes, notes), *drum_hits]
+    transcribed_fractions = measure_transcribed_fractions(levels, events, windows)
     logits -= UNTRANSCRIBED_PENALTY * (1 - transcribed_fractions / MIN_TRANSCRIBED_FRACTION).clip(min=0)
     window_count = min(PASSAGE_WINDOW_COUNT, len(windows))
     clipped_logits = (logits + MUSIC_PRIOR_LOGIT).clip(MIN_WINDOW_LOGIT, MAX_WINDOW_LOGIT)
@@ -50,12 +56,23 @@ def split_windows(levels: FloatArray) -> list[slice]:
     return [window for window in windows if levels[window].max() >= min_level]
 
 
+def remove_hum_notes(log_magnitudes: FloatArray, notes: Sequence[PerformedNote]) -> list[PerformedNote]:
+    """Leave out the notes whose pitch is about as loud throughout the recording."""
+    pitch_levels = log_magnitudes[:, 1::BINS_PER_SEMITONE, -1]
+    rises = pitch_levels - np.quantile(pitch_levels, BACKGROUND_QUANTILE, axis=0)
+    return [note for note in notes if rises[find_frames(note), note.pitch_midi - LOWEST_PITCH].mean() >= MIN_NOTE_RISE]
+
+
+def find_frames(note: PerformedNote) -> slice:
+    return slice(int(note.start_sec * FRAME_RATE), int((note.end_sec + RELEASE_SEC) * FRAME_RATE))
+
+
 def measure_transcribed_fractions(
     levels: FloatArray, notes: Sequence[PerformedNote], windows: Sequence[slice]
 ) -> FloatArray:
     """Return the fraction of each window's sound that coincides with a note."""
     is_transcribed = np.zeros(len(levels), bool)
     for note in notes:
-        is_transcribed[int(note.start_sec * FRAME_RATE) : int((note.end_sec + RELEASE_SEC) * FRAME_RATE)] = True
+        is_transcribed[find_frames(note)] = True
     weights = expand_magnitudes(levels) + EPSILON
     return np.array([np.average(is_transcribed[window], weights=weights[window]) for window in windows], np.float32)
