@@ -17,7 +17,7 @@ from training.rendering.scenarios import Scenario
 from training.scoring import OnsetScore
 
 CLIP_SEC = 12
-THRESHOLDS = (0.35, 0.4, 0.45, 0.5, 0.55, 0.6)
+THRESHOLDS = (0.25, 0.3, 0.35, 0.4, 0.45, 0.5)
 
 
 @click.command()

@@ -15,7 +15,7 @@ from training.rendering.randomness import Rng, choose_item, draw_log_uniform
 LEVELS_DB = {
     DrumKey.KICK: 0,
     DrumKey.SIDE_STICK: -10,
-    DrumKey.SNARE: -1,
+    DrumKey.SNARE: -3,
     DrumKey.CLAP: -6,
     DrumKey.CLOSED_HI_HAT: -16,
     DrumKey.PEDAL_HI_HAT: -17,
@@ -52,7 +52,7 @@ def render_drum_part(rng: Rng, bank: Bank, part: Part, sample_count: int) -> Ren
     cymbal_gain_db = rng.normal(0, 3)
     for drum in map(DrumKey, np.unique(part.notes["pitch"])):
         is_cymbal = drum in (*HI_HAT_KEYS, *RINGING_KEYS)
-        level_db = LEVELS_DB[drum] + rng.normal(0, 3) + is_cymbal * cymbal_gain_db
+        level_db = LEVELS_DB[drum] + rng.normal(0, 3.5) + is_cymbal * cymbal_gain_db
         layers = build_layers(rng, bank, choose_drum_patch(rng, patches, library, drum), level_db)
         add_hits(rng, output, part.notes, drum, layers)
     is_in_clip = (part.notes["start_sec"] >= 0) & (part.notes["start_sec"] < sample_count / RENDER_SAMPLE_RATE)

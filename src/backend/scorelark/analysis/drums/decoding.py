@@ -11,14 +11,14 @@ from scorelark.analysis.inference import FloatArray
 from scorelark.analysis.onsets import convert_to_velocities, find_onset_peaks
 from scorelark.domain.performance import PerformedNote
 
-MIN_CONFIDENCE = 0.55
+MIN_CONFIDENCE = 0.4
 PEAK_RADIUS_FRAMES = 3
 HIT_DURATION_SEC = 0.1
 BEFORE_OFFSET_FRAMES = -3
 ATTACK_OFFSET_FRAMES = 2
 RING_OFFSET_FRAMES = 5
 POWER_CHANNEL = 1
-TYPICAL_MID_TOM_HZ = 120
+TYPICAL_MID_TOM_HZ = 110
 TOM_INTERVAL_SEMITONES = 3.5
 
 
@@ -34,7 +34,7 @@ DRUM_GROUPS = (
     DrumGroup((DrumClass.KICK,), (30, 130)),
     DrumGroup((DrumClass.SNARE,), (150, 8000)),
     DrumGroup((DrumClass.CLOSED_HI_HAT, DrumClass.OPEN_HI_HAT), (3500, 16_000)),
-    DrumGroup((DrumClass.TOM,), (70, 320)),
+    DrumGroup((DrumClass.TOM,), (45, 300)),
     DrumGroup((DrumClass.RIDE, DrumClass.CRASH), (2500, 16_000)),
 )
 
