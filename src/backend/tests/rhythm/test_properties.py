@@ -5,12 +5,13 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from dev.clips.tunes import LEADING_SILENCE_SEC
 from scorelark.analysis.rhythm.analysis import analyze_rhythm
 from scorelark.domain.chord_symbols import normalize_chord_symbol
 from scorelark.domain.instruments import Mode
 from scorelark.domain.options import MAX_TEMPO_BPM, MIN_TEMPO_BPM, TranscriptionOptions
 from scorelark.domain.performance import PerformedNote, PerformedPart
-from tests.rhythm.support import analyze_parts
+from tests.rhythm.support import analyze_parts, build_rock_beat, warp_part
 from tests.support.factories import build_performed_part
 
 NOTES = st.builds(PerformedNote, st.integers(0, 127), st.floats(0, 20), st.floats(0, 6), st.integers(1, 127))
@@ -59,6 +60,13 @@ def test_any_notes_and_options_give_a_valid_analysis(parts, tempo_bpm, meter):
 )
 def test_sparse_music_gives_a_valid_analysis(instrument, line):
     part = build_performed_part(instrument, line)
+
+    assert_is_valid(analyze_parts(part), [part])
+
+
+@pytest.mark.parametrize("first_onset_sec", [-0.03, 0, 0.02, 0.25])
+def test_a_loop_from_the_start_of_the_audio_gives_a_valid_analysis(first_onset_sec):
+    part = warp_part(build_rock_beat(8), lambda time_sec: time_sec - LEADING_SILENCE_SEC + first_onset_sec)
 
     assert_is_valid(analyze_parts(part), [part])
 

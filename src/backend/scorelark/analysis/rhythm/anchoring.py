@@ -14,6 +14,8 @@ from scorelark.analysis.rhythm.metronome import MAX_TEMPO_RATIO
 from scorelark.analysis.rhythm.note_array import IndexArray, RealArray
 
 MIN_BEAT_COUNT = 16
+LATEST_FIRST_ONSET_FRAME = LEADING_FRAME_COUNT + 9 * NORMALIZED_PERIOD_FRAMES
+"""After a longer silence, some period would fit by chance."""
 OVERSAMPLING_FACTOR = 16
 MIN_COHERENCE = 0.85
 MIN_PROBABILITY_RATIO = 0.25
@@ -26,7 +28,7 @@ def find_anchored_beats(
     """Return the beats from time 0 on, or None unless the tracked `frames` are on a constant grid of eighths from 0."""
     frame_count = len(beat_probabilities)
     played_frames = frames[(frames >= max(LEADING_FRAME_COUNT, onset_frames[0])) & (frames <= onset_frames[-1])]
-    if len(played_frames) < MIN_BEAT_COUNT:
+    if len(played_frames) < MIN_BEAT_COUNT or onset_frames[0] > LATEST_FIRST_ONSET_FRAME:
         return None
     fft_size = fft.next_fast_len(OVERSAMPLING_FACTOR * frame_count, real=True)
     # The real part is the mean cosine of the beats' phases, which is 1 only if all are multiples of the period.

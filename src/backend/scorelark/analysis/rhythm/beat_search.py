@@ -6,11 +6,12 @@ The search is over segments. A segment is one beat: its start frame and its peri
 from functools import cache
 
 import numpy as np
-from scipy.special import log_softmax, logit
+from scipy.ndimage import maximum_filter1d
+from scipy.special import expit, log_softmax, logit
 
 from scorelark.analysis.rhythm import labels
 from scorelark.analysis.rhythm.activations import BeatActivations
-from scorelark.analysis.rhythm.metronome import compute_metronome_scores
+from scorelark.analysis.rhythm.metronome import MetronomeFit, fit_metronome
 from scorelark.analysis.rhythm.note_array import IndexArray, RealArray
 
 MIN_PERIOD, MAX_PERIOD = 14, 60
@@ -19,6 +20,8 @@ PERIOD_INDICES = np.arange(len(PERIODS))
 
 BEAT_PRIOR = 3 / labels.NORMALIZED_PERIOD_FRAMES
 PROBABILITY_FLOOR = 1e-3
+SILENT_BEAT_PENALTY = 1.5
+ONSET_TOLERANCE_FRAMES = 2
 PHASE_WEIGHT = 0.05
 METRONOME_WEIGHT = 5.0
 TEMPO_DEVIATION_PENALTY = 2.0
@@ -30,19 +33,28 @@ TEMPO_CHANGE_DEGREES_OF_FREEDOM = 4
 
 def search_beats(activations: BeatActivations, onset_frames: IndexArray) -> IndexArray:
     """Return beat frames from before the first frame to after the last."""
-    # The change scores follow the local timing, because a steady song can have a free introduction or ending.
-    log_scales = np.pad(activations.timing @ np.log(TEMPO_CHANGE_SCALES), MAX_PERIOD, mode="edge")
-    scale_levels = abs(log_scales[:, None] - np.log(SCALE_LEVELS)).argmin(axis=1)
-    change_scores = [score_tempo_changes(level) for level in scale_levels.tolist()]
-    totals = accumulate_scores(score_segments(activations, onset_frames), change_scores)
+    onsets = np.bincount(onset_frames, minlength=len(activations.event)).astype(float)
+    # Of two readings, the one with notes on the beats is easier to read.
+    is_silent = maximum_filter1d(onsets, 2 * ONSET_TOLERANCE_FRAMES + 1) == 0
+    log_odds = logit(activations.beat.clip(PROBABILITY_FLOOR, 1 - PROBABILITY_FLOOR)) - SILENT_BEAT_PENALTY * is_silent
+    metronome = fit_metronome(expit(log_odds), onsets)
+    metronome_weights = METRONOME_WEIGHT * metronome.adherence * np.maximum(activations.steadiness, metronome.exactness)
+    start_scores = log_odds - np.log(BEAT_PRIOR) + metronome_weights * metronome.beat_scores
+    change_scores = list_change_scores(activations, metronome)
+    totals = accumulate_scores(score_segments(activations, start_scores), change_scores)
     return trace_best_chain(totals, change_scores) - MAX_PERIOD
 
 
-def score_segments(activations: BeatActivations, onset_frames: IndexArray) -> RealArray:
+def list_change_scores(activations: BeatActivations, metronome: MetronomeFit) -> list[RealArray]:
+    """Return the tempo change scores by frame + MAX_PERIOD. They vary, because a steady song can end freely."""
+    log_scales = activations.timing @ np.log(TEMPO_CHANGE_SCALES / SCALE_LEVELS[0])
+    log_scales *= 1 - metronome.exactness * metronome.adherence
+    levels = abs(log_scales[:, None] - np.log(SCALE_LEVELS / SCALE_LEVELS[0])).argmin(axis=1)
+    return [score_tempo_changes(level) for level in np.pad(levels, MAX_PERIOD, mode="edge").tolist()]
+
+
+def score_segments(activations: BeatActivations, start_scores: RealArray) -> RealArray:
     """Return the log-likelihood ratio of each segment, with shape (start frame + MAX_PERIOD, period)."""
-    probabilities = activations.beat.clip(PROBABILITY_FLOOR, 1 - PROBABILITY_FLOOR)
-    start_scores = logit(probabilities) - np.log(BEAT_PRIOR)
-    start_scores += METRONOME_WEIGHT * compute_metronome_scores(probabilities, activations.steadiness, onset_frames)
     scores = np.pad(start_scores, (MAX_PERIOD, 0))[:, None]
     scores = scores - TEMPO_DEVIATION_PENALTY * np.log(PERIODS / labels.NORMALIZED_PERIOD_FRAMES) ** 2
     phase_scores = PHASE_WEIGHT * np.log(labels.PHASE_COUNT * (activations.phase + PROBABILITY_FLOOR))

@@ -13,9 +13,10 @@ from scorelark.analysis.rhythm.tempo import TempoProposal, propose_tempi
 from scorelark.analysis.rhythm.tracking import TrackedBeats, track_beats
 from scorelark.domain.meter import TimeSignature
 
-TEMPO_WEIGHT, FIT_WEIGHT, METER_CLARITY_WEIGHT = 0.45, 0.45, 1.25
-MAX_USUAL_TEMPO_BPM, FAST_TEMPO_PENALTY = 180, 5
-PROBABILITY_FLOOR = 0.002
+TEMPO_WEIGHT, FIT_WEIGHT, METER_CLARITY_WEIGHT = 0.5, 0.5, 1.3
+MIN_USUAL_TEMPO_BPM, MAX_USUAL_TEMPO_BPM = 50, 180
+UNUSUAL_TEMPO_PENALTY = 5
+PROBABILITY_FLOOR = 0.01
 
 
 @dataclass(frozen=True)
@@ -65,5 +66,5 @@ def score_interpretation(interpretation: Interpretation) -> float:
         TEMPO_WEIGHT * np.log(interpretation.tempo_probability)
         + FIT_WEIGHT * logit(fits).mean()
         + METER_CLARITY_WEIGHT * np.log(meter_clarity)
-        - FAST_TEMPO_PENALTY * max(0, np.log(tempo_bpm / MAX_USUAL_TEMPO_BPM))
+        - UNUSUAL_TEMPO_PENALTY * abs(np.log(tempo_bpm / np.clip(tempo_bpm, MIN_USUAL_TEMPO_BPM, MAX_USUAL_TEMPO_BPM)))
     )

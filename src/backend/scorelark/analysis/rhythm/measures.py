@@ -12,8 +12,8 @@ from scorelark.domain.viterbi import find_cheapest_path
 PROBABILITY_FLOOR = 0.02
 DOWNBEAT_WEIGHT, CHORD_CHANGE_WEIGHT = 0.2, 1.5
 """These cues alone place the barlines of a meter without position classes, such as 5/4."""
-ANCHOR_BONUS = 0.8
-"""Per beat, for the barlines that put the start of the audio on a downbeat."""
+FIRST_BEAT_BONUS, ANCHOR_BONUS = 0.4, 0.8
+"""Per beat, for the barlines that make a downbeat of the first beat, or of an exact start of the audio."""
 STEADY_IRREGULARITY_PENALTY, RUBATO_IRREGULARITY_PENALTY = 45, 14
 """For a measure of another length. In rubato it usually absorbs a wrongly inserted beat."""
 
@@ -37,8 +37,10 @@ def find_indices_in_measure(
     scores = np.log(index_probabilities / index_probabilities.sum(axis=1, keepdims=True) + PROBABILITY_FLOOR)
     scores[:, 0] += DOWNBEAT_WEIGHT * logit(beats.downbeat_probabilities.clip(PROBABILITY_FLOOR, 1 - PROBABILITY_FLOOR))
     scores[1:, 0] += CHORD_CHANGE_WEIGHT * abs(np.diff(chord_probabilities, axis=0)).sum(axis=1) / 2
-    if beats.anchor_distance_beats is not None:
-        rows = np.arange(len(scores))
+    rows = np.arange(len(scores))
+    if beats.anchor_distance_beats is None:
+        scores[rows, rows % beat_count] += FIRST_BEAT_BONUS
+    else:
         scores[rows, (rows + beats.anchor_distance_beats) % beat_count] += ANCHOR_BONUS
     indices = np.arange(beat_count)
     transition_costs = np.full((beat_count, beat_count), np.inf)

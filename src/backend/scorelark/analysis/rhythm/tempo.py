@@ -18,11 +18,13 @@ BINS_PER_OCTAVE = round(np.log(2) / (LOG_PERIODS[1] - LOG_PERIODS[0]))
 
 MAX_PROPOSAL_COUNT = 4
 MIN_PROPOSAL_RATIO = 0.08
-MAIN_TEMPO_ATTRACTION = 0.35
+SMOOTHING_BINS = 0.8
+
 STEPS_PER_BLOCK = 25
 BLOCK_SEC = STEPS_PER_BLOCK * labels.FRAMES_PER_STEP / FRAME_RATE
 MAX_BIN_DEVIATION = 5
 """The tempo stays within a factor of 1.5 of the main tempo, so a piece keeps one metrical level."""
+DEVIATION_PENALTY_PER_BIN = 0.35
 OTHER_LEVEL_WEIGHT = 0.5
 PROBABILITY_FLOOR = 0.01
 TEMPO_CHANGE_PENALTY, PENALTY_PER_BIN = 3, 1
@@ -56,7 +58,8 @@ class TempoProposal:
 
 def propose_tempi(notes: NoteArray, time_signature: TimeSignature | None) -> list[TempoProposal]:
     """Return the most probable tempi of notes in seconds."""
-    probabilities = gaussian_filter1d(compute_period_probabilities(notes, time_signature), 0.8, axis=1, mode="constant")
+    probabilities = compute_period_probabilities(notes, time_signature)
+    probabilities = gaussian_filter1d(probabilities, SMOOTHING_BINS, axis=1, mode="constant")
     totals = probabilities.sum(axis=0) / probabilities.sum()
     is_peak = (totals == maximum_filter1d(totals, 3)) & (totals >= MIN_PROPOSAL_RATIO * totals.max())
     main_bins = sorted(np.flatnonzero(is_peak).tolist(), key=lambda index: -totals[index])[:MAX_PROPOSAL_COUNT]
@@ -70,7 +73,7 @@ def follow_tempo(probabilities: RealArray, main_bin: int) -> RealArray:
     scores = np.log(probabilities + OTHER_LEVEL_WEIGHT * other_levels + PROBABILITY_FLOOR)
     bins = np.arange(len(LOG_PERIODS))
     scores[:, abs(bins - main_bin) > MAX_BIN_DEVIATION] = -np.inf
-    scores -= MAIN_TEMPO_ATTRACTION * abs(bins - main_bin)
+    scores -= DEVIATION_PENALTY_PER_BIN * abs(bins - main_bin)
     distances = abs(bins - bins[:, None])
     path = np.array(find_cheapest_path(-scores, TEMPO_CHANGE_PENALTY * (distances > 0) + PENALTY_PER_BIN * distances))
     periods_sec = np.zeros(len(path))

@@ -43,7 +43,7 @@ def track_beats(notes: NoteArray, block_periods_sec: RealArray, is_tempo_given: 
     anchored_frames = find_anchored_beats(frames, onset_frames, activations.beat)
     if anchored_frames is not None:
         frames = anchored_frames
-    first_index = int(np.searchsorted(frames, onset_frames[0] + ANTICIPATION_FRAMES, side="right")) - 1
+    first_index = int(np.searchsorted(frames[1:-1], onset_frames[0] + ANTICIPATION_FRAMES, side="right"))
     frames = frames[first_index:]
 
     normalized_times_sec = (frames - LEADING_FRAME_COUNT) / FRAME_RATE
