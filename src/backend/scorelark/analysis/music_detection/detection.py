@@ -1,6 +1,8 @@
 """Classification of a whole recording as music or not."""
 
+from collections import deque
 from collections.abc import Sequence
+from statistics import fmean
 
 import numpy as np
 from scipy.special import expit
@@ -17,6 +19,7 @@ PASSAGE_WINDOW_COUNT = 4
 """A long speech has single windows that sound like music, but not this many in a row."""
 MAX_WINDOW_LOGIT = 10
 MIN_WINDOW_LOGIT = -4
+CLEAR_PASSAGE_LOGIT = 5
 SILENT_LEVEL_DROP = 1.0
 """In log magnitude, about 26 dB."""
 MUSIC_PRIOR_LOGIT = 2.0
@@ -33,18 +36,28 @@ MIN_NOTE_RISE = 0.2
 def predict_music_probability(
     spectrogram: Spectrogram, notes: Sequence[PerformedNote], drum_hits: Sequence[PerformedNote]
 ) -> float:
-    """Return the probability that the most musical passage of the recording is music."""
+    """Return the probability that the most musical passage is music. The first clear passage ends the search."""
     log_magnitudes = spectrogram.log_magnitudes
     levels = log_magnitudes.max(axis=(1, 2))
     windows = split_windows(levels)
-    features = np.array([compute_window_features(log_magnitudes[window]) for window in windows])
-    [logits] = run_network(NETWORK_NAME, features=features)
     events = [*remove_hum_notes(log_magnitudes, notes), *drum_hits]
-    transcribed_fractions = measure_transcribed_fractions(levels, events, windows)
-    logits -= UNTRANSCRIBED_PENALTY * (1 - transcribed_fractions / MIN_TRANSCRIBED_FRACTION).clip(min=0)
-    window_count = min(PASSAGE_WINDOW_COUNT, len(windows))
-    clipped_logits = (logits + MUSIC_PRIOR_LOGIT).clip(MIN_WINDOW_LOGIT, MAX_WINDOW_LOGIT)
-    return float(expit(np.convolve(clipped_logits, np.ones(window_count), "valid").max() / window_count))
+    passage_logits: deque[float] = deque(maxlen=min(PASSAGE_WINDOW_COUNT, len(windows)))
+    best_logit: float = MIN_WINDOW_LOGIT
+    for window, transcribed_fraction in zip(
+        windows, measure_transcribed_fractions(levels, events, windows), strict=True
+    ):
+        passage_logits.append(predict_window_logit(log_magnitudes[window], transcribed_fraction))
+        if len(passage_logits) == passage_logits.maxlen:
+            best_logit = max(best_logit, fmean(passage_logits))
+        if best_logit >= CLEAR_PASSAGE_LOGIT:
+            break
+    return float(expit(best_logit))
+
+
+def predict_window_logit(log_magnitudes: FloatArray, transcribed_fraction: float) -> float:
+    [logits] = run_network(NETWORK_NAME, features=compute_window_features(log_magnitudes)[None])
+    penalty = UNTRANSCRIBED_PENALTY * max(0, 1 - transcribed_fraction / MIN_TRANSCRIBED_FRACTION)
+    return float(np.clip(logits[0] + MUSIC_PRIOR_LOGIT - penalty, MIN_WINDOW_LOGIT, MAX_WINDOW_LOGIT))
 
 
 def split_windows(levels: FloatArray) -> list[slice]:

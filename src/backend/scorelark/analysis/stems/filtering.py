@@ -1,8 +1,11 @@
 """Application of a mask to the mix."""
 
-import numpy as np
+from collections.abc import Iterator
 
-from scorelark.analysis.inference import FloatArray
+import numpy as np
+from numpy.typing import NDArray
+
+from scorelark.analysis.inference import FloatArray, map_windows
 from scorelark.analysis.stems.masks import GroupMasks
 from scorelark.analysis.stems.transform import (
     HOP_SIZE,
@@ -13,7 +16,7 @@ from scorelark.analysis.stems.transform import (
 )
 from scorelark.audio.samples import StereoSamples
 
-BLOCK_FRAMES = 64
+BLOCK_SIZE = 64 * HOP_SIZE
 
 
 def filter_mix(samples: StereoSamples, group_masks: GroupMasks, mask: FloatArray) -> StereoSamples:
@@ -23,13 +26,40 @@ def filter_mix(samples: StereoSamples, group_masks: GroupMasks, mask: FloatArray
     up to the mix.
     """
     stem = np.empty_like(samples)
-    for start in range(0, len(samples), BLOCK_FRAMES * HOP_SIZE):
-        block = stem[start : start + BLOCK_FRAMES * HOP_SIZE]
-        frames = slice(start // HOP_SIZE, count_frames(start + len(block)))
-        mid, side = compute_spectrum(samples, group_masks.rotation, frames)
-        center_mask, panned_mask = mask[frames].transpose(1, 0, 2)
-        side_to_mid_gains = (panned_mask - center_mask) * group_masks.side_gains[frames]
-        stem_mid = invert_spectrum(mid * interpolate_bands(center_mask) + side * interpolate_bands(side_to_mid_gains))
-        stem_side = invert_spectrum(side * interpolate_bands(panned_mask))
-        block[:] = np.stack([stem_mid.ravel(), stem_side.ravel()])[:, : len(block)].T @ group_masks.rotation
+
+    def write_block(sample_range: slice) -> list[FloatArray]:
+        spectra = filter_block(samples, group_masks, mask, sample_range)
+        stem[sample_range] = (
+            np.stack([invert_block(channel, sample_range) for channel in spectra]).T @ group_masks.rotation
+        )
+        return []
+
+    # The blocks are written in place, because concatenating them would double the memory.
+    map_windows(write_block, len(samples), BLOCK_SIZE)
     return stem
+
+
+def filter_mid_channel(samples: StereoSamples, group_masks: GroupMasks, mask: FloatArray) -> FloatArray:
+    """Return the mid channel of `filter_mix`."""
+
+    def compute_block(sample_range: slice) -> list[FloatArray]:
+        return [invert_block(next(filter_block(samples, group_masks, mask, sample_range)), sample_range)]
+
+    [mid_channel] = map_windows(compute_block, len(samples), BLOCK_SIZE)
+    return mid_channel
+
+
+def filter_block(
+    samples: StereoSamples, group_masks: GroupMasks, mask: FloatArray, sample_range: slice
+) -> Iterator[NDArray[np.complexfloating]]:
+    """Yield the filtered mid spectrum, and then the side spectrum, of the frames that overlap `sample_range`."""
+    frames = slice(sample_range.start // HOP_SIZE, count_frames(sample_range.stop))
+    mid, side = compute_spectrum(samples, group_masks.rotation, frames)
+    center_mask, panned_mask = mask[frames].transpose(1, 0, 2)
+    side_to_mid_gains = (panned_mask - center_mask) * group_masks.side_gains[frames]
+    yield mid * interpolate_bands(center_mask) + side * interpolate_bands(side_to_mid_gains)
+    yield side * interpolate_bands(panned_mask)
+
+
+def invert_block(channel_spectrum: NDArray[np.complexfloating], sample_range: slice) -> FloatArray:
+    return invert_spectrum(channel_spectrum).ravel()[: sample_range.stop - sample_range.start]

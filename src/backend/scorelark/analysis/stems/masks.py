@@ -14,8 +14,8 @@ from scorelark.audio.samples import StereoSamples
 from scorelark.domain.performance import PerformedPart
 
 NETWORK_NAME = "stems"
-WINDOW_FRAMES = 256
-MARGIN_FRAMES = 16
+WINDOW_FRAMES = 160
+MARGIN_FRAMES = 12
 
 
 @dataclass(frozen=True)

@@ -19,6 +19,7 @@ from scorelark.analysis.vocals.contour import FRAME_RATE, convert_hz_to_pitch, c
 from scorelark.domain.performance import PerformedNote
 
 PITCH_HOLD_MS = 90
+STEPS_PER_SEMITONE = 25
 CONFIDENCE_EXPONENT = 0.7
 """Below 1, it keeps the hoarse and the badly separated frames of which swift-f0 is less sure."""
 LEAKAGE_DROP_DB = 25
@@ -46,7 +47,8 @@ def segment_contour(contour: PitchResult, tuning_semitones: float) -> tuple[Perf
     pitches = convert_hz_to_pitch(contour.pitch_hz) - tuning_semitones
     mean_pitches = uniform_filter1d(pitches, VIBRATO_PERIOD_FRAMES)
     has_vibrato = detect_vibrato(pitches - mean_pitches)
-    pitches = np.where(has_vibrato, mean_pitches, pitches)
+    # The time of the fit is proportional to the number of distinct pitches.
+    pitches = (np.where(has_vibrato, mean_pitches, pitches) * STEPS_PER_SEMITONE).round() / STEPS_PER_SEMITONE
     steady_contour = replace(contour, pitch_hz=convert_pitch_to_hz(pitches), confidence=compute_voicing(contour))
     segments = join_glides(segment_notes(steady_contour, pitch_hold_ms=PITCH_HOLD_MS), pitches)
     segments = correct_outliers(segments)

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 import numpy as np
+import soxr
 from numpy.typing import NDArray
 from scipy.special import expit, logit
 from swift_f0 import PitchResult
@@ -11,11 +12,11 @@ from scorelark.analysis.inference import FloatArray, run_network
 from scorelark.analysis.parts.classes import INSTRUMENT_CODES
 from scorelark.analysis.parts.evidence import NoteEvidence
 from scorelark.analysis.parts.note_table import NoteTable, get_durations_sec
-from scorelark.analysis.stems.filtering import filter_mix
+from scorelark.analysis.stems.filtering import filter_mid_channel
 from scorelark.analysis.stems.groups import StemGroup
 from scorelark.analysis.stems.masks import GroupMasks
 from scorelark.analysis.vocals.contour import CONTOUR_SAMPLE_RATE, convert_hz_to_pitch, find_frames, track_pitch
-from scorelark.audio.samples import StereoSamples, downmix_to_mono
+from scorelark.audio.samples import SAMPLE_RATE, StereoSamples
 
 NETWORK_NAME = "singer_confidence"
 VOCALS = "vocals"
@@ -36,8 +37,8 @@ class SungLine:
 
 
 def read_sung_line(samples: StereoSamples, group_masks: GroupMasks, evidence: NoteEvidence) -> SungLine:
-    stem = filter_mix(samples, group_masks, group_masks.masks[:, StemGroup.VOCALS])
-    contour = track_pitch(downmix_to_mono(stem, CONTOUR_SAMPLE_RATE))
+    stem = filter_mid_channel(samples, group_masks, group_masks.masks[:, StemGroup.VOCALS])
+    contour = track_pitch(soxr.resample(stem, SAMPLE_RATE, CONTOUR_SAMPLE_RATE))
     pitches = np.where(contour.confidence >= MIN_VOICED_CONFIDENCE, convert_hz_to_pitch(contour.pitch_hz), np.nan)
     is_sung = find_sung_notes(evidence.notes, pitches)
     sung_durations_sec = get_durations_sec(evidence.notes) * is_sung
