@@ -42,11 +42,9 @@ def separate_stems(
 
 
 def compute_group_mask(group_masks: GroupMasks, group: StemGroup, present_groups: Sequence[StemGroup]) -> FloatArray:
-    """Return the mask of `group`, with its share of the sound of the groups that have no part."""
-    masks = group_masks.masks
-    if StemGroup.OTHER not in present_groups:
-        total_mask = sum(masks[:, present_group] + MASK_FLOOR for present_group in present_groups)
-        return np.asarray((masks[:, group] + MASK_FLOOR) / total_mask)
-    if group is StemGroup.OTHER:
-        return np.asarray(sum(masks[:, other] for other in StemGroup if other is group or other not in present_groups))
-    return masks[:, group]
+    """Return the mask of `group`, normalized. A group with no part gives its sound to `OTHER`, or else to all."""
+    has_other_part = StemGroup.OTHER in present_groups
+    absent_groups = [other for other in StemGroup if has_other_part and other not in present_groups]
+    mask = group_masks.sum_masks([group, *absent_groups] if group is StemGroup.OTHER else [group])
+    total_mask = group_masks.sum_masks([*present_groups, *absent_groups])
+    return np.asarray((mask + MASK_FLOOR) / (total_mask + len(present_groups) * MASK_FLOOR), np.float32)

@@ -37,7 +37,8 @@ class SungLine:
 
 
 def read_sung_line(samples: StereoSamples, group_masks: GroupMasks, evidence: NoteEvidence) -> SungLine:
-    stem = filter_mid_channel(samples, group_masks, group_masks.masks[:, StemGroup.VOCALS])
+    mask = group_masks.sum_masks([StemGroup.VOCALS])
+    stem = filter_mid_channel(samples, group_masks, mask)
     contour = track_pitch(soxr.resample(stem, SAMPLE_RATE, CONTOUR_SAMPLE_RATE))
     pitches = np.where(contour.confidence >= MIN_VOICED_CONFIDENCE, convert_hz_to_pitch(contour.pitch_hz), np.nan)
     is_sung = find_sung_notes(evidence.notes, pitches)
@@ -47,7 +48,7 @@ def read_sung_line(samples: StereoSamples, group_masks: GroupMasks, evidence: No
     glides = np.abs(np.diff(pitches)).clip(max=MAX_GLIDE_SEMITONES)
     voiced_count = np.count_nonzero(np.isfinite(glides))
     features = [
-        np.log(measure_vocal_share(group_masks) + FEATURE_FLOOR),
+        np.log(measure_vocal_share(group_masks.magnitudes, mask[:, 0]) + FEATURE_FLOOR),
         np.log(voiced_count / len(pitches) + FEATURE_FLOOR),
         np.log(np.nansum(glides) / max(voiced_count, 1) + FEATURE_FLOOR),
         logit(np.clip(vocal_probability, FEATURE_FLOOR, 1 - FEATURE_FLOOR)),
@@ -64,10 +65,10 @@ def get_vocal_probabilities(evidence: NoteEvidence) -> NDArray[np.floating]:
     return np.exp(evidence.log_probabilities[:, INSTRUMENT_CODES.index(VOCALS)])
 
 
-def measure_vocal_share(group_masks: GroupMasks) -> float:
+def measure_vocal_share(magnitudes: FloatArray, center_mask: FloatArray) -> float:
     """Return the vocal stem's share of the power of the mix, in the frames where the stem sounds."""
-    mix_powers = np.square(group_masks.magnitudes).sum(axis=1)
-    vocal_powers = np.square(group_masks.magnitudes * group_masks.masks[:, StemGroup.VOCALS, 0]).sum(axis=1)
+    mix_powers = np.square(magnitudes).sum(axis=1)
+    vocal_powers = np.square(magnitudes * center_mask).sum(axis=1)
     return float(vocal_powers @ (vocal_powers / mix_powers) / (vocal_powers.sum() + FEATURE_FLOOR))
 
 
