@@ -14,7 +14,7 @@ from scorelark.analysis.rhythm.features import FRAME_RATE, LEADING_FRAME_COUNT, 
 from scorelark.analysis.rhythm.note_array import IndexArray, RealArray, map_note_times, map_times, scale_note_times
 from training.rhythm.piece import UNLABELLED, BeatArray, Piece
 from training.rhythm.simulation import Simulation, simulate_transcription
-from training.rhythm.tracking_errors import choose_period_ratio, simulate_tracked_positions
+from training.rhythm.tracking_errors import choose_period_ratio, run_tracker, simulate_tracked_positions
 
 Example = dict[str, NDArray[Any]]
 
@@ -25,6 +25,9 @@ TEMPO_ESTIMATE_LOG_DEVIATIONS = (0.015, 0.02, 0.05, 0.08)
 EVENT_RADIUS_FRAMES = 1.5
 TEMPO_SMOOTHING_BEAT_COUNT = 11
 HARMONY_BEAT_COUNT = 48
+TRACKER_FRACTION = 0.2
+"""The engine's own wrong grids are harder to recognize than simulated ones, but cost ten times as much."""
+PERIOD_TOLERANCE_BEATS, PHASE_TOLERANCE_BEATS = 0.2, 0.15
 
 FIRST_POSITIONS = np.array([labels.MEASURE_POSITIONS.index((meter, 0)) for meter in labels.METERS])
 
@@ -79,7 +82,10 @@ def build_harmony_example(rng: np.random.Generator, piece: Piece) -> Example | N
     simulation = simulate_transcription(rng, piece, beat_count=round(HARMONY_BEAT_COUNT * period_ratio) + 4)
     if simulation is None:
         return None
-    positions = simulate_tracked_positions(rng, simulation.beats, period_ratio)
+    if rng.random() < TRACKER_FRACTION:
+        positions = run_tracker(simulation, period_ratio)
+    else:
+        positions = simulate_tracked_positions(rng, simulation.beats, period_ratio)
     deviations = rng.normal(0, rng.uniform(0, 0.04), len(positions)) * min(1, period_ratio) * (simulation.timing > 0)
     true_positions = np.arange(len(simulation.beat_times_sec), dtype=float)
     times_sec = map_times(positions + deviations + rng.normal(0, 0.015), true_positions, simulation.beat_times_sec)
@@ -99,7 +105,8 @@ def build_harmony_example(rng: np.random.Generator, piece: Piece) -> Example | N
 def build_harmony_targets(true_beats: BeatArray, positions: RealArray) -> Example:
     """Label the tracked beats between consecutive `positions`, which are in true beats."""
     beats = true_beats.take((positions[:-1] + 0.45 * np.diff(positions)).astype(int), mode="clip")
-    has_wrong_period, is_off_beat = abs(np.diff(positions) - 1) > 0.01, abs(positions - positions.round())[:-1] > 0.01
+    has_wrong_period = abs(np.diff(positions) - 1) > PERIOD_TOLERANCE_BEATS
+    is_off_beat = abs(positions - positions.round())[:-1] > PHASE_TOLERANCE_BEATS
     fits = np.select([has_wrong_period, is_off_beat], [WRONG_PERIOD, OFF_BEAT], ON_BEAT)
     position_classes = np.where(fits == ON_BEAT, list_position_classes(beats), UNLABELLED)
     return {"chord": beats["chord"], "key": beats["key"], "position": position_classes, "fit": fits}

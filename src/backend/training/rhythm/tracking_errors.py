@@ -3,9 +3,11 @@
 import numpy as np
 
 from scorelark.analysis.rhythm.labels import METERS, OTHER_METER_INDEX
-from scorelark.analysis.rhythm.note_array import RealArray
+from scorelark.analysis.rhythm.note_array import RealArray, map_times
+from scorelark.analysis.rhythm.tracking import track_beats
 from training.rhythm.piece import BeatArray
 from training.rhythm.sampling import choose_option, choose_weighted
+from training.rhythm.simulation import Simulation
 
 WRONG_PERIOD_PROBABILITY = 0.33
 OFF_BEAT_PROBABILITY = 0.12
@@ -43,3 +45,11 @@ def simulate_tracked_positions(rng: np.random.Generator, beats: BeatArray, perio
     sixteenth_count = 6 if is_compound else 4
     positions = first_position + np.unique(np.round(np.append(0, periods.cumsum()) * sixteenth_count)) / sixteenth_count
     return np.asarray(positions[positions <= len(beats)])
+
+
+def run_tracker(simulation: Simulation, period_ratio: float) -> RealArray:
+    """Return the positions in true beats that the bundled beat network finds at a proposed tempo."""
+    true_times_sec = simulation.beat_times_sec
+    periods_sec = period_ratio * np.median(np.diff(true_times_sec), keepdims=True)
+    beats = track_beats(simulation.notes, periods_sec, is_tempo_given=False)
+    return map_times(beats.times_sec, true_times_sec, np.arange(len(true_times_sec), dtype=float))

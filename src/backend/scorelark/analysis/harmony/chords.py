@@ -26,7 +26,7 @@ TRIADS = [(root, QUALITY_INTERVALS[quality][:3]) for quality in QUALITIES for ro
 HAS_SAME_TRIAD = np.array([[triad == other for other in TRIADS] for triad in TRIADS], np.float32)
 CHARACTERISTIC_TONES = CHORD_TONES & (np.arange(12) != (np.arange(len(CHORD_TONES))[:, None] + 7) % 12)
 """All but a perfect fifth, which players often omit."""
-MISSING_TONE_PENALTY = 1.2
+MISSING_TONE_PENALTY = 2
 SEVENTH_WEIGHT = 0.4
 PROBABILITY_FLOOR = 0.005
 DOWNBEAT_CHANGE_PENALTY, MID_MEASURE_CHANGE_PENALTY, WEAK_BEAT_CHANGE_PENALTY = 0.6, 1.3, 2.0

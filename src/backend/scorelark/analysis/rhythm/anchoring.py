@@ -19,7 +19,7 @@ LATEST_FIRST_ONSET_FRAME = LEADING_FRAME_COUNT + 9 * NORMALIZED_PERIOD_FRAMES
 OVERSAMPLING_FACTOR = 16
 MIN_COHERENCE = 0.85
 MIN_PROBABILITY_RATIO = 0.25
-TOLERANCE_FRAMES = 1
+TOLERANCE_FRAMES = 2
 
 
 def find_anchored_beats(
@@ -44,6 +44,7 @@ def find_anchored_beats(
         return np.append(
             anchored_frames[anchored_frames < played_frames[0] - period / 2], frames[frames >= played_frames[0]]
         )
-    probabilities = maximum_filter1d(beat_probabilities, 2 * TOLERANCE_FRAMES + 1)
+    onset_probabilities = np.bincount(onset_frames, beat_probabilities[onset_frames], frame_count)
+    probabilities = maximum_filter1d(onset_probabilities, 2 * TOLERANCE_FRAMES + 1)
     anchored_total = probabilities[anchored_frames[anchored_frames < frame_count]].sum()
     return anchored_frames if anchored_total > MIN_PROBABILITY_RATIO * probabilities[played_frames].sum() else None

@@ -23,7 +23,7 @@ PROBABILITY_FLOOR = 1e-3
 SILENT_BEAT_PENALTY = 1.5
 ONSET_TOLERANCE_FRAMES = 2
 PHASE_WEIGHT = 0.05
-METRONOME_WEIGHT = 5.0
+STEADY_METRONOME_WEIGHT, EXACT_METRONOME_WEIGHT = 5, 10
 TEMPO_DEVIATION_PENALTY = 2.0
 TEMPO_CHANGE_SCALES = np.array([0.02, 0.025, 0.08, 0.2])
 """The typical logarithm of the ratio of consecutive periods, by timing class."""
@@ -38,8 +38,8 @@ def search_beats(activations: BeatActivations, onset_frames: IndexArray) -> Inde
     is_silent = maximum_filter1d(onsets, 2 * ONSET_TOLERANCE_FRAMES + 1) == 0
     log_odds = logit(activations.beat.clip(PROBABILITY_FLOOR, 1 - PROBABILITY_FLOOR)) - SILENT_BEAT_PENALTY * is_silent
     metronome = fit_metronome(expit(log_odds), onsets)
-    metronome_weights = METRONOME_WEIGHT * metronome.adherence * np.maximum(activations.steadiness, metronome.exactness)
-    start_scores = log_odds - np.log(BEAT_PRIOR) + metronome_weights * metronome.beat_scores
+    weights = np.maximum(STEADY_METRONOME_WEIGHT * activations.steadiness, EXACT_METRONOME_WEIGHT * metronome.exactness)
+    start_scores = log_odds - np.log(BEAT_PRIOR) + weights * metronome.adherence * metronome.beat_scores
     change_scores = list_change_scores(activations, metronome)
     totals = accumulate_scores(score_segments(activations, start_scores), change_scores)
     return trace_best_chain(totals, change_scores) - MAX_PERIOD

@@ -13,7 +13,7 @@ from scorelark.analysis.rhythm.tempo import TempoProposal, propose_tempi
 from scorelark.analysis.rhythm.tracking import TrackedBeats, track_beats
 from scorelark.domain.meter import TimeSignature
 
-TEMPO_WEIGHT, FIT_WEIGHT, METER_CLARITY_WEIGHT = 0.5, 0.5, 1.3
+TEMPO_WEIGHT, FIT_WEIGHT, METER_CLARITY_WEIGHT = 0.45, 0.55, 0.5
 MIN_USUAL_TEMPO_BPM, MAX_USUAL_TEMPO_BPM = 50, 180
 UNUSUAL_TEMPO_PENALTY = 5
 PROBABILITY_FLOOR = 0.01

@@ -33,13 +33,14 @@ def find_indices_in_measure(
     beats: TrackedBeats, position_probabilities: RealArray, chord_probabilities: RealArray, beat_count: int
 ) -> IndexArray:
     """Return each beat's index in its measure. Persistent evidence for other barlines shortens one measure."""
-    index_probabilities = position_probabilities @ labels.select_positions(beat_count) + 1e-9
+    positions = labels.select_positions(beat_count)
+    index_probabilities = position_probabilities @ positions + 1e-9
     scores = np.log(index_probabilities / index_probabilities.sum(axis=1, keepdims=True) + PROBABILITY_FLOOR)
     scores[:, 0] += DOWNBEAT_WEIGHT * logit(beats.downbeat_probabilities.clip(PROBABILITY_FLOOR, 1 - PROBABILITY_FLOOR))
     scores[1:, 0] += CHORD_CHANGE_WEIGHT * abs(np.diff(chord_probabilities, axis=0)).sum(axis=1) / 2
     rows = np.arange(len(scores))
     if beats.anchor_distance_beats is None:
-        scores[rows, rows % beat_count] += FIRST_BEAT_BONUS
+        scores[rows, rows % beat_count] += FIRST_BEAT_BONUS / (1 if positions.any() else beat_count)
     else:
         scores[rows, (rows + beats.anchor_distance_beats) % beat_count] += ANCHOR_BONUS
     indices = np.arange(beat_count)

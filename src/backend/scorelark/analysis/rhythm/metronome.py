@@ -20,6 +20,8 @@ DENSITY_FLOOR = 0.3
 DEFICIT_SPREAD_FRAMES = 2 * NORMALIZED_PERIOD_FRAMES
 DEFICIT_RANGE = (0.5, 1.0)
 METRONOMIC_SCORE_RANGE = (0.5, 0.8)
+SIGNIFICANT_ONSET_COUNT_RANGE = (32, 64)
+"""Fewer onsets fit some constant tempo by chance."""
 
 
 @dataclass(frozen=True)
@@ -38,7 +40,8 @@ def fit_metronome(beat_probabilities: RealArray, onsets: RealArray) -> Metronome
     typical_score = np.median(onset_scores[onsets > 0])
     deficits, counts = gaussian_filter1d([onsets * (typical_score - onset_scores), onsets], DEFICIT_SPREAD_FRAMES)
     adherence = np.interp(deficits / (counts + 1e-9), DEFICIT_RANGE, [1, 0])
-    exactness = float(np.interp(typical_score, METRONOMIC_SCORE_RANGE, [0, 1]))
+    significance = np.interp(np.count_nonzero(np.diff(onsets) > 0), SIGNIFICANT_ONSET_COUNT_RANGE, [0, 1])
+    exactness = float(significance * np.interp(typical_score, METRONOMIC_SCORE_RANGE, [0, 1]))
     return MetronomeFit(beat_scores, exactness, minimum_filter1d(adherence, 2 * DEFICIT_SPREAD_FRAMES))
 
 

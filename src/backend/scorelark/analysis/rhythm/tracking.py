@@ -14,6 +14,7 @@ from scorelark.analysis.rhythm.note_array import IndexArray, NoteArray, RealArra
 from scorelark.analysis.rhythm.tempo import build_normalization
 
 MAX_GIVEN_TEMPO_RATIO = 1.18
+MIN_STEADY_FRACTION = 0.6
 ANTICIPATION_FRAMES = 3
 """A first note that is at most this early belongs to the following beat."""
 
@@ -49,8 +50,8 @@ def track_beats(notes: NoteArray, block_periods_sec: RealArray, is_tempo_given: 
     normalized_times_sec = (frames - LEADING_FRAME_COUNT) / FRAME_RATE
     times_sec = map_times(normalized_times_sec, normalization.normalized_times_sec, normalization.performed_times_sec)
     is_steady_beat = activations.steadiness.take(frames, mode="clip") > 0.5
-    times_sec = smooth_steady_beats(align_to_onsets(times_sec, notes["start"]), is_steady_beat)
-    is_steady = bool(is_steady_beat.mean() > 0.5)
+    is_steady = bool(is_steady_beat.mean() > MIN_STEADY_FRACTION)
+    times_sec = smooth_steady_beats(align_to_onsets(times_sec, notes["start"]), is_steady_beat & is_steady)
     anchor_distance_beats = None if anchored_frames is None else first_index
     return TrackedBeats(times_sec, *sample_measure_evidence(activations, frames), is_steady, anchor_distance_beats)
 
