@@ -12,7 +12,7 @@ def anchor_beats(tracked_frames, off_beat_probability):
     probabilities = np.zeros(tracked_frames[-1] + HALF_BEAT)
     probabilities[tracked_frames] = 1 - off_beat_probability
     probabilities[tracked_frames - HALF_BEAT] = off_beat_probability
-    return find_anchored_beats(tracked_frames, tracked_frames, probabilities)
+    return find_anchored_beats(tracked_frames, np.flatnonzero(probabilities), probabilities)
 
 
 def test_the_start_of_the_audio_decides_between_ambiguous_eighths():
