@@ -6,6 +6,7 @@ from dataclasses import replace
 from functools import lru_cache
 from itertools import zip_longest
 
+from scorelark.domain.chord_spelling import FIFTHS_BY_INTERVAL, find_root_fifths
 from scorelark.domain.chord_symbols import QUALITY_INTERVALS, parse_chord_symbol, transpose_chord_symbol
 from scorelark.domain.pitch import (
     Key,
@@ -24,10 +25,8 @@ SCALE_OFFSETS = {"major": range(-1, 6), "minor": (*range(-1, 7), 8)}
 CENTER_OFFSETS = {"major": 2.4, "minor": 3.4}
 CHROMATIC_OFFSETS = range(-5, 11)
 CHORD_ROOT_OFFSETS = range(-5, 10)
-CHORD_ROOT_CENTER_OFFSET = 1.4
 
 SINGLE_ACCIDENTAL_FIFTHS = range(-8, 13)
-FIFTHS_BY_INTERVAL = {0: 0, 2: 2, 3: -3, 4: 4, 5: -1, 6: -6, 7: 1, 8: 8, 9: 3, 10: -2, 11: 5}
 MINOR_SECOND_FIFTHS = -5
 
 
@@ -88,5 +87,5 @@ def spell_chord_symbol(symbol: str, key: Key) -> str:
     chord = parse_chord_symbol(symbol)
     if chord is None or convert_name_to_fifths(chord.root) - key.fifths in CHORD_ROOT_OFFSETS:
         return symbol
-    root_fifths = find_nearest_fifths(get_pitch_class(chord.root), key.fifths + CHORD_ROOT_CENTER_OFFSET)
+    root_fifths = find_root_fifths(get_pitch_class(chord.root), chord.quality, key)
     return transpose_chord_symbol(symbol, root_fifths - convert_name_to_fifths(chord.root))

@@ -8,7 +8,6 @@ from scipy.ndimage import binary_opening
 
 from scorelark.analysis.harmony.features import SLOTS_PER_BEAT, convert_beats_to_slots
 from scorelark.analysis.harmony.labels import CHORD_TONES, QUALITIES
-from scorelark.analysis.harmony.spelling import spell_chord
 from scorelark.analysis.rhythm.note_array import (
     PITCH_CLASS_BASIS,
     IndexArray,
@@ -17,6 +16,7 @@ from scorelark.analysis.rhythm.note_array import (
     build_piano_roll,
     select_pitched_notes,
 )
+from scorelark.domain.chord_spelling import spell_chord
 from scorelark.domain.chord_symbols import NO_CHORD, QUALITY_INTERVALS
 from scorelark.domain.meter import TimeSignature
 from scorelark.domain.pitch import Key

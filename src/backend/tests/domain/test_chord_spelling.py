@@ -3,7 +3,7 @@ from itertools import product
 import pytest
 
 from scorelark.analysis.harmony.labels import QUALITIES
-from scorelark.analysis.harmony.spelling import spell_chord
+from scorelark.domain.chord_spelling import spell_chord
 from scorelark.domain.chord_symbols import QUALITY_INTERVALS, parse_chord_symbol
 from scorelark.domain.pitch import Key, get_pitch_class
 
