@@ -27,7 +27,7 @@ def find_onset_peaks(
 ) -> OnsetPeaks:
     """Find the maxima within `radius_frames` in each column of `probabilities`, of shape (frame, column).
 
-    `min_confidence` may have one value per column. A peak's time is the centroid of three frames.
+    `min_confidence` may have the same shape. A peak's time is the centroid of three frames.
     """
     padded = np.pad(probabilities, ((radius_frames, radius_frames), (0, 0)))
     columns, frames = np.nonzero((probabilities >= min_confidence).T)

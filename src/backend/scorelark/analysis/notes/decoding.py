@@ -1,6 +1,7 @@
 """Conversion of the note network's activations to notes."""
 
 import numpy as np
+from numpy.lib.stride_tricks import sliding_window_view
 
 from scorelark.analysis.inference import FloatArray
 from scorelark.analysis.notes.activations import NoteActivations
@@ -16,6 +17,9 @@ from scorelark.analysis.spectrogram import (
 from scorelark.domain.performance import PerformedNote
 
 MIN_CONFIDENCE = 0.45
+REPETITION_MARGIN = 0.12
+"""Extra confidence that an onset needs to split a held note, because other instruments' attacks suggest false ones."""
+CONTINUITY_FRAME_COUNT = 4
 PEAK_RADIUS_FRAMES = 2
 MIN_SOUNDING_PROBABILITY = 0.4
 MIN_DURATION_SEC = 0.05
@@ -28,7 +32,8 @@ def decode_notes(
     activations: NoteActivations, spectrogram: Spectrogram, min_confidence: float = MIN_CONFIDENCE
 ) -> tuple[PerformedNote, ...]:
     """Return a note for each onset peak, sorted by start. It lasts while it sounds, or until its pitch is repeated."""
-    peaks = find_onset_peaks(activations.onsets, FRAME_RATE, min_confidence, PEAK_RADIUS_FRAMES)
+    thresholds = min_confidence + REPETITION_MARGIN * measure_continuity(activations.sounding)
+    peaks = find_onset_peaks(activations.onsets, FRAME_RATE, thresholds.astype(np.float32), PEAK_RADIUS_FRAMES)
     if not len(peaks.frames):
         return ()
     is_repeated = np.append(np.diff(peaks.columns) == 0, False)
@@ -42,6 +47,12 @@ def decode_notes(
         velocity, confidence = int(velocities[index]), float(peaks.confidences[index])
         notes.append(PerformedNote(LOWEST_PITCH + column, start_sec, duration_sec, velocity, confidence))
     return tuple(notes)
+
+
+def measure_continuity(sounding: FloatArray) -> FloatArray:
+    """Return the minimum of `sounding` over each frame and those just before it."""
+    padded = np.pad(sounding, ((CONTINUITY_FRAME_COUNT - 1, 0), (0, 0)))
+    return np.asarray(sliding_window_view(padded, CONTINUITY_FRAME_COUNT, axis=0).min(axis=2))
 
 
 def measure_duration(probabilities: FloatArray, threshold: float, start_sec: float, limit_sec: float) -> float:

@@ -10,7 +10,7 @@ from scorelark.analysis.notes.decoding import measure_duration
 from scorelark.analysis.spectrogram import FRAME_RATE, LOWEST_PITCH
 from scorelark.domain.performance import PerformedNote
 
-MIN_KEY_DOWN_PROBABILITY = 0.5
+MIN_KEY_DOWN_PROBABILITY = 0.45
 MIN_PEDAL_PROBABILITY = 0.6
 MIN_PEDAL_DURATION_SEC = 0.25
 
