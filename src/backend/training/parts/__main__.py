@@ -89,7 +89,7 @@ def calibrate_confidences(data_directory: Path, clip_count: int, output_director
         clip = calibration.render_calibration_clip(np.random.default_rng(clip_index), renderer)
         if note_evidence := calibration.predict_clip_evidence(clip):
             cluster_examples += calibration.collect_cluster_examples(note_evidence, clip.parts)
-            singer_examples += calibration.collect_singer_examples(convert_to_stereo(clip), note_evidence, clip.parts)
+            singer_examples.append(calibration.build_singer_example(convert_to_stereo(clip), note_evidence, clip.parts))
     export_regression(cluster_examples, output_directory / f"{confidence.NETWORK_NAME}.onnx")
     export_regression(singer_examples, output_directory / f"{singer.NETWORK_NAME}.onnx")
 

@@ -18,7 +18,7 @@ from scorelark.analysis.parts.evidence import NoteEvidence, predict_note_evidenc
 from scorelark.analysis.parts.note_table import IndexArray
 from scorelark.analysis.parts.players import MIN_CERTAIN_NOTE_COUNT, dissolve_cluster, find_players, propose_clusters
 from scorelark.analysis.stems.masks import predict_group_masks
-from scorelark.analysis.vocals.extraction import build_provisional_parts, has_vocal_phrase
+from scorelark.analysis.vocals.extraction import build_provisional_parts
 from scorelark.analysis.vocals.singer import VOCALS, read_sung_line
 from scorelark.audio.samples import StereoSamples
 from training.parts.clips import SCENARIO_WEIGHTS, arrange_parts, compute_clip_spectrogram
@@ -77,11 +77,10 @@ def find_true_clusters(clusters: Sequence[Cluster], players: IndexArray, player_
     return set(indices[precisions >= MIN_PLAYER_PRECISION].tolist())
 
 
-def collect_singer_examples(
+def build_singer_example(
     samples: StereoSamples, evidence: NoteEvidence, parts: Sequence[RenderedPart]
-) -> Iterator[LabelledFeatures]:
-    if has_vocal_phrase(evidence):
-        drum_parts = build_drum_parts(detect_drums(samples))
-        players = find_players(evidence, PlayerConstraints(), has_other_parts=bool(drum_parts))
-        group_masks = predict_group_masks(samples, [*build_provisional_parts(evidence, players), *drum_parts])
-        yield read_sung_line(samples, group_masks, evidence).features, any(part.instrument == VOCALS for part in parts)
+) -> LabelledFeatures:
+    drum_parts = build_drum_parts(detect_drums(samples))
+    players = find_players(evidence, PlayerConstraints(), has_other_parts=bool(drum_parts))
+    group_masks = predict_group_masks(samples, [*build_provisional_parts(evidence, players), *drum_parts])
+    yield read_sung_line(samples, group_masks, evidence).features, any(part.instrument == VOCALS for part in parts)

@@ -59,16 +59,18 @@ def extract_lead_vocal(
         return VocalExtraction(evidence, players)
     if is_named and not drum_parts and is_single_line(evidence, players):
         contour = track_pitch(downmix_to_mono(samples, CONTOUR_SAMPLE_RATE))
-        is_between_semitones = abs(tuning_semitones) >= MIN_SOLO_TUNING_SEMITONES
-        vocal_parts = build_vocal_parts(contour, tuning_semitones if is_between_semitones else 0, confidence=1)
+        vocal_parts = build_vocal_parts(contour, 1, tuning_semitones, is_accompanied=False)
         return VocalExtraction(evidence, () if vocal_parts else players, vocal_parts)
     group_masks = predict_group_masks(samples, [*build_provisional_parts(evidence, players), *drum_parts])
     sung_line = read_sung_line(samples, group_masks, evidence)
     confidence = predict_singer_confidence(sung_line)
     if is_named and confidence >= MIN_NAMED_SINGER_CONFIDENCE:
         confidence = 1
-    if vocal_parts := build_vocal_parts(sung_line.contour, tuning_semitones, confidence):
-        return VocalExtraction(*find_accompaniment(evidence, sung_line, constraints), vocal_parts, group_masks)
+    if confidence >= MIN_PART_CONFIDENCE:
+        unsung_evidence, accompanists = find_accompaniment(evidence, sung_line, constraints)
+        is_accompanied = bool(accompanists or drum_parts)
+        if vocal_parts := build_vocal_parts(sung_line.contour, confidence, tuning_semitones, is_accompanied):
+            return VocalExtraction(unsung_evidence, accompanists, vocal_parts, group_masks)
     if not is_named and any(player.instrument == VOCALS for player in players):
         players = find_players(evidence, constraints.forbid_instrument(VOCALS), has_other_parts=bool(drum_parts))
     return VocalExtraction(evidence, players, (), group_masks)
@@ -102,8 +104,11 @@ def build_provisional_parts(evidence: NoteEvidence, players: Sequence[Player]) -
     ]
 
 
-def build_vocal_parts(contour: PitchResult, tuning_semitones: float, confidence: float) -> list[PerformedPart]:
-    notes = segment_contour(contour, tuning_semitones) if confidence >= MIN_PART_CONFIDENCE else ()
+def build_vocal_parts(
+    contour: PitchResult, confidence: float, tuning_semitones: float, is_accompanied: bool
+) -> list[PerformedPart]:
+    is_tuning_needed = is_accompanied or abs(tuning_semitones) >= MIN_SOLO_TUNING_SEMITONES
+    notes = segment_contour(contour, tuning_semitones if is_tuning_needed else 0)
     return [build_playable_part(VOCALS, build_note_table(notes), confidence, PlayerConstraints())] if notes else []
 
 
