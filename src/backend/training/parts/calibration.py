@@ -83,4 +83,4 @@ def build_singer_example(
     drum_parts = build_drum_parts(detect_drums(samples))
     players = find_players(evidence, PlayerConstraints(), has_other_parts=bool(drum_parts))
     group_masks = predict_group_masks(samples, [*build_provisional_parts(evidence, players), *drum_parts])
-    yield read_sung_line(samples, group_masks, evidence).features, any(part.instrument == VOCALS for part in parts)
+    return read_sung_line(samples, group_masks, evidence).features, any(part.instrument == VOCALS for part in parts)

@@ -16,6 +16,9 @@ from scorelark.analysis.parts.registers import compute_register_penalties
 MAX_WEIGHTED_DURATION_SEC = 0.6
 OUT_OF_RANGE_PENALTY = 12
 POLYPHONY_PENALTY = 1.0
+COMMON_INSTRUMENTS = ("piano", "acoustic_guitar", "electric_guitar")
+COMMON_INSTRUMENT_BONUS = 0.7
+"""They are more frequent in users' recordings than in the training data, where every instrument needs examples."""
 NAMED_INSTRUMENT_BONUS = 3.0
 MIN_PROBABILITY = 1e-9
 MIN_MATCH_SCORE = -7.0
@@ -36,6 +39,7 @@ def compute_instrument_probabilities(
         cluster_scores[:] = np.average(note_scores, axis=0, weights=weights)
         cluster_scores[:] -= compute_register_penalties(float(np.median(pitches)))
         cluster_scores[IS_MELODIC] -= POLYPHONY_PENALTY * measure_polyphonic_fraction(notes)
+    scores[:, np.isin(INSTRUMENT_CODES, COMMON_INSTRUMENTS)] += COMMON_INSTRUMENT_BONUS
     scores[:, np.isin(INSTRUMENT_CODES, constraints.named_instruments)] += NAMED_INSTRUMENT_BONUS
     scores[:, ~np.isin(INSTRUMENT_CODES, list(constraints.allowed_instruments))] = -np.inf
     return np.asarray(softmax(scores, axis=1))
