@@ -56,4 +56,5 @@ def write_stems(samples: StereoSamples, result: TranscriptionResult, output_dire
     part_ids = [part.id for part in result.revision.parts]
     for part_id, stem in separate_stems(samples, result.part_transcription, part_ids):
         encode_mp3(stem, output_directory / f"{part_id}.mp3")
+        del stem  # A 10 min stem takes 212 MB, so free it before the next one is computed.
         yield part_id

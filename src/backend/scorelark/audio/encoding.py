@@ -10,7 +10,8 @@ from scorelark.audio.samples import SAMPLE_RATE, StereoSamples
 
 def encode_mp3(samples: StereoSamples, output_file: Path) -> None:
     input_arguments = ["-f", "f32le", "-ac", "2", "-ar", str(SAMPLE_RATE), "-i", "-"]
-    run_ffmpeg([*input_arguments, *build_mp3_arguments(output_file)], np.asarray(samples, np.float32).tobytes())
+    content = np.ascontiguousarray(samples, np.float32).data.cast("B")
+    run_ffmpeg([*input_arguments, *build_mp3_arguments(output_file)], content)
 
 
 def build_mp3_arguments(output_file: Path) -> list[str]:

@@ -21,7 +21,7 @@ def build_input_arguments(audio_file: Path, demuxers: Sequence[str]) -> list[str
     return ["-protocol_whitelist", "file", "-format_whitelist", ",".join(demuxers), "-i", f"file:{audio_file}"]
 
 
-def run_ffmpeg(arguments: Sequence[str], standard_input: bytes | None = None) -> bytes:
+def run_ffmpeg(arguments: Sequence[str], standard_input: memoryview | None = None) -> bytes:
     """Return the standard output. A signal or a full disk raises another error than `FfmpegError`."""
     command = ["ffmpeg", "-nostdin", "-v", "error", *arguments]
     result = subprocess.run(command, input=standard_input, capture_output=True, timeout=TIMEOUT_SEC, check=False)
