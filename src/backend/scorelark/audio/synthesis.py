@@ -9,12 +9,11 @@ from tinysoundfont import Sequencer, Synth, midi
 
 from scorelark.audio.samples import SAMPLE_RATE, StereoSamples
 from scorelark.domain.instruments import INSTRUMENTS
+from scorelark.domain.midi import CHANNELS_PER_PORT, DRUM_CHANNEL_INDEX, SUSTAIN_CONTROLLER
 from scorelark.domain.performance import PerformedPart
 
 SOUNDFONT_FILE = Path(__file__).parent / "soundfont" / "instruments.sf3"
-DRUM_CHANNEL = 9
-PITCHED_CHANNELS = tuple(channel for channel in range(16) if channel != DRUM_CHANNEL)
-SUSTAIN_CONTROLLER = 64
+PITCHED_CHANNELS = tuple(channel for channel in range(CHANNELS_PER_PORT) if channel != DRUM_CHANNEL_INDEX)
 RELEASE_SEC = 1
 PEAK_AMPLITUDE = 0.8
 
@@ -37,7 +36,7 @@ def synthesize_parts(parts: Sequence[PerformedPart]) -> StereoSamples:
     events = []
     for part_index, part in enumerate(parts):
         instrument = INSTRUMENTS[part.instrument]
-        channel = DRUM_CHANNEL if instrument.is_drums else PITCHED_CHANNELS[part_index]
+        channel = DRUM_CHANNEL_INDEX if instrument.is_drums else PITCHED_CHANNELS[part_index]
         # The sort by time is stable, so a release precedes an attack at the same time.
         actions = [(0.0, midi.ProgramChange(instrument.midi_program))]
         actions += [(note.end_sec, midi.NoteOff(note.pitch_midi)) for note in part.notes]

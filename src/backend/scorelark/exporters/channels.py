@@ -5,10 +5,8 @@ from itertools import count
 from typing import NamedTuple
 
 from scorelark.domain.instruments import INSTRUMENTS
+from scorelark.domain.midi import CHANNELS_PER_PORT, DRUM_CHANNEL_INDEX
 from scorelark.domain.revision import Part
-
-CHANNELS_PER_PORT = 16
-DRUM_CHANNEL_INDEX = 9
 
 
 class Channel(NamedTuple):

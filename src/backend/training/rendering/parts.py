@@ -8,6 +8,7 @@ from numpy.typing import NDArray
 
 from scorelark.analysis.inference import FloatArray
 from scorelark.domain.instruments import INSTRUMENTS
+from scorelark.domain.ranges import fold_into_range
 
 NOTE_DTYPE = np.dtype(
     [("start_sec", "f8"), ("end_sec", "f8"), ("sound_end_sec", "f8"), ("pitch", "i8"), ("velocity", "f8")]
@@ -58,7 +59,7 @@ def fit_range(notes: Notes, instrument: str) -> Notes:
     shifted = pitches + shifts[:, None]
     fitting_counts = ((shifted >= lowest) & (shifted <= highest)).sum(axis=1)
     pitches += shifts[np.argmax(fitting_counts >= 0.8 * fitting_counts.max())]
-    pitches += 12 * ((lowest - pitches + 11) // 12).clip(0) - 12 * ((pitches - highest + 11) // 12).clip(0)
+    notes["pitch"] = [fold_into_range(pitch, (lowest, highest)) for pitch in pitches.tolist()]
     return notes
 
 

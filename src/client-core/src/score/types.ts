@@ -1,4 +1,4 @@
-import type { Schemas } from '../api/types'
+import type { Instrument, Schemas } from '../api/types'
 
 export type Revision = Schemas['RevisionDocument']
 export type Part = Revision['parts'][number]
@@ -6,7 +6,7 @@ export type Note = Revision['notes'][number]
 export type Beat = Revision['beats'][number]
 export type Measure = Revision['measures'][number]
 export type Key = Measure['key']
-export type Instrument = Schemas['InstrumentResponse']
+export type { Instrument }
 export type RevisionSummary = Schemas['RevisionSummaryResponse']
 export type PutNote = Required<Schemas['PutNote']>
 export type Operation =

@@ -8,11 +8,12 @@ import guitarpro
 
 from scorelark.domain.fretboard import get_part_fretboard
 from scorelark.domain.instruments import Clef, Family
+from scorelark.domain.midi import CHANNELS_PER_PORT
 from scorelark.domain.options import ExportOptions
 from scorelark.domain.pitch import Key
 from scorelark.domain.revision import Revision
 from scorelark.domain.timeline import MeasureSpan
-from scorelark.exporters.channels import CHANNELS_PER_PORT, Channel, assign_channels
+from scorelark.exporters.channels import Channel, assign_channels
 from scorelark.exporters.chord_diagrams import find_chord_diagram
 from scorelark.exporters.guitar_pro.beats import build_beat, build_chord, convert_to_ascii
 from scorelark.exporters.guitar_pro.tracks import TrackSource, split_into_tracks

@@ -8,6 +8,7 @@ from mido import Message, MetaMessage, MidiFile, MidiTrack, bpm2tempo
 
 from scorelark.domain.instruments import INSTRUMENTS
 from scorelark.domain.meter import TICKS_PER_QUARTER
+from scorelark.domain.midi import SUSTAIN_CONTROLLER
 from scorelark.domain.options import ExportOptions, MidiTiming
 from scorelark.domain.revision import Note, Part, Revision
 from scorelark.exporters.channels import Channel, assign_channels
@@ -16,7 +17,6 @@ from scorelark.exporters.midi.timing import TimedEvents, apply_performed_timing,
 from scorelark.exporters.overlaps import shorten_overlapping_notes
 
 CLOCKS_PER_QUARTER = 24
-SUSTAIN_CONTROLLER = 64
 MAX_MICROSECONDS_PER_QUARTER = 0xFFFFFF
 
 TimedMessage = tuple[int, Any]
