@@ -1,15 +1,17 @@
-"""The training loop that all networks share. It runs for a given CPU time and can be interrupted and resumed."""
+"""The training loop that all networks share. It is seeded, and can be interrupted and resumed."""
 
 import copy
 import time
 from collections import defaultdict
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass
+from itertools import islice
 from pathlib import Path
 from statistics import fmean
 from typing import TypeVar
 
 import click
+import numpy as np
 import torch
 from torch import Tensor, nn
 
@@ -22,6 +24,7 @@ DECAY_FRACTION = 0.7
 MAX_GRADIENT_NORM = 2
 MIN_AVERAGING_WEIGHT = 0.01
 CHECKPOINT_INTERVAL_SEC = 60
+SEED = 0
 
 Model = TypeVar("Model", bound=nn.Module)
 Batch = TypeVar("Batch")
@@ -31,7 +34,7 @@ Command = TypeVar("Command", bound=Callable[..., None])
 @dataclass(frozen=True)
 class TrainingSettings:
     checkpoint_file: Path
-    cpu_minutes: float
+    step_count: int
     learning_rate: float
     initial_checkpoint_file: Path | None = None
 
@@ -42,7 +45,7 @@ def add_training_options(command: Command) -> Command:
     positive_number = click.FloatRange(0, min_open=True)
     options = (
         click.option("--checkpoint-file", type=file_type, required=True, help="Output. An unfinished run resumes."),
-        click.option("--cpu-minutes", type=positive_number, required=True, help="CPU time of the whole run."),
+        click.option("--step-count", type=click.IntRange(1), required=True, help="Batches in the whole run."),
         click.option("--learning-rate", type=positive_number, default=0.012, show_default=True),
         click.option(
             "--initial-checkpoint-file", type=file_type, help="Weights to start from, instead of random ones."
@@ -94,35 +97,35 @@ class TrainingState:
 
 
 def train_network(
-    model: Model,
-    batches: Iterable[Batch],
+    create_model: Callable[[], Model],
+    generate_batches: Callable[[np.random.Generator], Iterable[Batch]],
     compute_losses: Callable[[Model, Batch], dict[str, Tensor]],
     settings: TrainingSettings,
 ) -> None:
-    """Minimize the sum of the named losses on one thread, and leave the averaged weights in `model`."""
+    """Minimize the sum of the named losses on one thread, and write the averaged weights."""
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)
-    state = load_training_state(model.train(), settings)
-    duration_sec = 60 * settings.cpu_minutes
+    torch.manual_seed(SEED)
+    model = create_model()
+    state = load_training_state(model, settings)
+    # With the step count in the seed, a resumed run does not repeat its first examples.
+    batches = generate_batches(np.random.default_rng([SEED, state.step_count]))
     start_sec = time.process_time() - state.elapsed_sec
     next_checkpoint_sec = state.elapsed_sec + CHECKPOINT_INTERVAL_SEC
     recent_losses = defaultdict(list)
-    for batch in batches:
+    for batch in islice(batches, max(0, settings.step_count - state.step_count)):
         losses = compute_losses(model, batch)
-        state.minimize_loss(torch.stack(list(losses.values())).sum(), state.elapsed_sec / duration_sec)
+        state.minimize_loss(torch.stack(list(losses.values())).sum(), state.step_count / settings.step_count)
         state.elapsed_sec = time.process_time() - start_sec
         for name, loss in losses.items():
             recent_losses[name].append(loss.item())
-        if state.elapsed_sec >= min(next_checkpoint_sec, duration_sec):
+        if state.elapsed_sec >= next_checkpoint_sec:
             means = " ".join(f"{name}={fmean(values):.4f}" for name, values in recent_losses.items())
             click.echo(f"step={state.step_count} cpu_minutes={state.elapsed_sec / 60:.1f} {means}")
             write_checkpoint(state.create_checkpoint(is_finished=False), settings.checkpoint_file)
             next_checkpoint_sec = state.elapsed_sec + CHECKPOINT_INTERVAL_SEC
             recent_losses.clear()
-        if state.elapsed_sec >= duration_sec:
-            break
     write_checkpoint(state.create_checkpoint(is_finished=True), settings.checkpoint_file)
-    model.load_state_dict(state.averaged_weights)
 
 
 def load_training_state(model: nn.Module, settings: TrainingSettings) -> TrainingState:
@@ -131,6 +134,7 @@ def load_training_state(model: nn.Module, settings: TrainingSettings) -> Trainin
     state = TrainingState(model, settings.learning_rate)
     if settings.checkpoint_file.exists():
         checkpoint = read_checkpoint(settings.checkpoint_file)
-        if "optimizers" in checkpoint:
-            state.restore_checkpoint(checkpoint)
+        if "optimizers" not in checkpoint:
+            raise click.UsageError(f"checkpoint_file={settings.checkpoint_file} holds a finished run")
+        state.restore_checkpoint(checkpoint)
     return state

@@ -49,12 +49,13 @@ def compute_magnitudes(samples: FloatArray, tuning_semitones: float = 0) -> Floa
 
 
 def compress_magnitudes(magnitudes: FloatArray) -> FloatArray:
-    return np.asarray(np.log1p(COMPRESSION_GAIN * magnitudes) / COMPRESSION_DIVISOR, np.float32)
+    # Unlike `log`, NumPy's `log1p` is not vectorized on most processors.
+    return np.asarray(np.log(1 + COMPRESSION_GAIN * magnitudes) / COMPRESSION_DIVISOR, np.float32)
 
 
 def expand_magnitudes(log_magnitudes: FloatArray) -> FloatArray:
     """Invert `compress_magnitudes`."""
-    return np.asarray(np.expm1(COMPRESSION_DIVISOR * log_magnitudes) / COMPRESSION_GAIN, np.float32)
+    return np.asarray((np.exp(COMPRESSION_DIVISOR * log_magnitudes) - 1) / COMPRESSION_GAIN, np.float32)
 
 
 @lru_cache(maxsize=1)

@@ -1,15 +1,16 @@
 import numpy as np
+import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 from scipy import sparse
-from scipy.special import log_softmax
+from scipy.special import log_softmax, logit
 
 from scorelark.analysis.parts.assignment import assign_notes
 from scorelark.analysis.parts.classes import INSTRUMENT_CODES
 from scorelark.analysis.parts.constraints import PlayerConstraints
 from scorelark.analysis.parts.evidence import MAX_WINDOW_NOTES, NoteEvidence, split_windows
 from scorelark.analysis.parts.note_table import build_note_table
-from scorelark.analysis.parts.players import find_players
+from scorelark.analysis.parts.players import Player, find_players, find_same_player_pair
 from scorelark.domain.performance import PerformedNote
 
 NEIGHBOUR_COUNT = 24
@@ -19,7 +20,7 @@ def build_line(first_pitch, note_count=40):
     return [PerformedNote(first_pitch + index % 5, index / 2, 0.5, confidence=0.9) for index in range(note_count)]
 
 
-def build_evidence(*players):
+def build_evidence(*players, affinity_between_players=-3.5):
     """Return the output of a flawless part network for pairs of an instrument and its notes."""
     rows = sorted(
         (note.start_sec, note.end_sec, note.pitch_midi, index)
@@ -30,10 +31,12 @@ def build_evidence(*players):
     is_instrument = np.array([instrument for instrument, _ in players])[labels, None] == np.array(INSTRUMENT_CODES)
     offsets = [offset for offset in range(-NEIGHBOUR_COUNT, NEIGHBOUR_COUNT + 1) if offset]
     weights = sparse.diags_array(np.ones(len(offsets)), offsets=offsets, shape=(len(rows), len(rows))).tocoo()
-    affinities = sparse.csr_array((np.where(labels[weights.row] == labels[weights.col], 3.5, -3.5), weights.coords))
+    affinities = sparse.csr_array(
+        (np.where(labels[weights.row] == labels[weights.col], 3.5, affinity_between_players), weights.coords)
+    )
     notes = build_note_table([note for _, player_notes in players for note in player_notes])
     log_probabilities = log_softmax(6.0 * is_instrument, axis=1)
-    return NoteEvidence(notes, log_probabilities, np.full(len(rows), 2.5), affinities, weights.tocsr())
+    return NoteEvidence(notes, log_probabilities, logit(notes["confidence"]), affinities, weights.tocsr())
 
 
 def assign_pitches(evidence, constraints=None):
@@ -93,6 +96,15 @@ def test_doubtful_repetition_extends_the_held_note():
     melody[11] = PerformedNote(65, 5.5, 0.5, confidence=0.2)
 
     assert assign_pitches(build_evidence(("oboe", melody))) == [("oboe", list_pitches(melody[:11] + melody[12:]))]
+
+
+@pytest.mark.parametrize(("affinity", "expected_pair"), [(-1.3, (0, 1)), (-3.5, None)])
+def test_two_guitars_are_one_player_without_clear_evidence(affinity, expected_pair):
+    lines = [("electric_guitar", build_line(pitch)) for pitch in (45, 64)]
+    evidence = build_evidence(*lines, affinity_between_players=affinity)
+    players = [Player("electric_guitar", np.arange(index, 80, 2), 0.9, is_named=False) for index in range(2)]
+
+    assert find_same_player_pair(evidence, players, PlayerConstraints()) == expected_pair
 
 
 def test_band_has_one_bass_player():

@@ -49,7 +49,7 @@ def test_two_violins_are_two_parts_with_the_higher_one_first():
     first = build_performed_part(
         "violin", "E5:1 F#5 G5 A5 | B5:2 A5:1 G5 | F#5 E5 F#5 A5 | G5:0.5 A5 B5:1 C6 B5 | A5 F#5 G5:2"
     )
-    second = build_performed_part("violin", "G4:2 B3:1 C4 | D4 G4 F#4 E4 | D4:2 A3:1 C4 | B3 D4 E4 G4 | D4 A3 B3:2")
+    second = build_performed_part("violin", "G4:2 B4:1 C5 | D4 G4 F#4 E4 | D4:2 A4:1 C5 | B4 D4 E4 G4 | D4 A4 B4:2")
 
     parts = transcribe_samples(synthesize_parts([second, first])).selected_parts
 
@@ -63,6 +63,14 @@ def test_player_who_returns_after_a_long_rest_keeps_the_part():
     flute = build_performed_part("flute", f"{phrase} r:24 {phrase}")
 
     assert len(transcribe_samples(synthesize_parts([flute])).selected_parts) == 1
+
+
+def test_pedalled_piano_part_has_pedal_intervals():
+    piano = build_performed_part("piano", 2 * PICKED_MEASURES, pedal_intervals_sec=((2.5, 8.4),))
+
+    [part] = transcribe_samples(synthesize_parts([piano])).selected_parts
+
+    assert any(down_sec < 7 < up_sec for down_sec, up_sec in part.pedal_intervals_sec)
 
 
 def test_drum_solo_has_no_pitched_part():

@@ -10,6 +10,7 @@ from scorelark.domain.instruments import INSTRUMENTS
 from training.data.audio_files import store_audio, store_sample
 from training.data.bank import (
     AUDIO_FILE_NAME,
+    BAND,
     INDEX_ADAPTER,
     INDEX_FILE_NAME,
     RENDER_SAMPLE_RATE,
@@ -76,9 +77,15 @@ def data_directory(tmp_path_factory):
         patches = write_patches(output, noise)
         noise_span = store_audio(output, noise)
         singing_span = store_audio(output, np.concatenate([synthesize_tone(57.3), synthesize_tone(60.8)]))
-    singing = [Recording(singing_span, split, ((0, 2, 57.3), (2, 4, 60.8))) for split in Split]
-    noises = [Recording(noise_span, split) for split in Split]
-    index = BankIndex(patches, pieces, singing, phrases=singing, noises=noises)
+        phrase_span = store_audio(output, np.concatenate([synthesize_tone(57), synthesize_tone(64)]))
+    singing = [Recording(singing_span, split, "pjs", "vocals", ((0, 2, 57.3), (2, 4, 60.8))) for split in Split]
+    phrases = [
+        Recording(phrase_span, split, "test", instrument, ((0, 2, 57), (2, 4, 64)))
+        for split in Split
+        for instrument in ("electric_guitar", "bass_guitar", BAND)
+    ]
+    noises = [Recording(noise_span, split, "test") for split in Split]
+    index = BankIndex(patches, pieces, singing, phrases, noises)
     (directory / INDEX_FILE_NAME).write_bytes(INDEX_ADAPTER.dump_json(index))
     return directory
 

@@ -2,11 +2,16 @@ import io
 import tarfile
 
 import mido
+import numpy as np
 import pytest
+import soundfile
 
-from training.data.bank import DrumKey, Split
+from scorelark.domain.instruments import INSTRUMENTS
+from training.data.bank import RENDER_SAMPLE_RATE, DrumKey, Split
 from training.data.drum_kits import identify_drum
 from training.data.pieces import assign_splits, load_pieces, read_groove_splits
+from training.data.repositories import PatchEntry, Repository, read_manifests
+from training.data.repository_patches import load_repository_patches, parse_pitch
 from training.data.splits import get_source_split
 
 
@@ -65,3 +70,33 @@ def test_a_midi_archive_becomes_pieces_with_catalogue_instruments(tmp_path):
 )
 def test_a_drum_is_identified_by_its_name(name, expected):
     assert identify_drum(name) is expected
+
+
+@pytest.mark.parametrize(
+    ("file_stem", "expected"),
+    [("C4", 60), ("Bb3", 58), ("twang_db3_mf_rr1", 49), ("D#1v10", 27), ("PP B-1", 11), ("Player_vl1_rr1_A#2", 46)],
+)
+def test_a_pitch_is_parsed_from_a_file_name(file_stem, expected):
+    assert parse_pitch(file_stem) == expected
+
+
+def test_a_repository_sample_gets_the_pitch_that_sounds(tmp_path):
+    repository = Repository(
+        name="a/b", commit="", patches=[PatchEntry(instrument="flute", patterns=["*"], transposition=12)]
+    )
+    (tmp_path / "repositories/a/b").mkdir(parents=True)
+    tone = np.sin(2 * np.pi * 440 * 2 ** (0.3 / 12) * np.arange(RENDER_SAMPLE_RATE) / RENDER_SAMPLE_RATE)
+    soundfile.write(tmp_path / "repositories/a/b/a3.wav", tone, RENDER_SAMPLE_RATE)
+
+    [patch] = load_repository_patches(repository, tmp_path, io.BytesIO())
+
+    assert [sample.pitch for sample in patch.samples] == pytest.approx([69.3], abs=0.03)
+
+
+def test_a_missing_repository_is_named(tmp_path):
+    with pytest.raises(FileNotFoundError, match="owner/library"):
+        Repository(name="owner/library", commit="").find_files(tmp_path, "*.wav")
+
+
+def test_the_manifests_name_catalogue_instruments():
+    assert {entry.instrument for repository in read_manifests() for entry in repository.patches} <= set(INSTRUMENTS)

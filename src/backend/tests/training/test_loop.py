@@ -1,3 +1,6 @@
+from itertools import repeat
+
+import click
 import pytest
 import torch
 
@@ -5,44 +8,64 @@ from training import loop
 from training.checkpoints import read_checkpoint, write_checkpoint
 from training.loop import TrainingSettings, train_network
 
-INPUTS = torch.eye(4)
+IDENTITY = torch.eye(4)
 
 
 def compute_losses(model, batch):
     return {"error": (model(batch) - batch).square().mean()}
 
 
-def generate_batches_then_interrupt(batch_count):
-    yield from [INPUTS] * batch_count
+def generate_random_batches(rng):
+    while True:
+        yield torch.from_numpy(rng.standard_normal((8, 4), "float32"))
+
+
+def generate_five_batches_then_interrupt(_rng):
+    yield from repeat(IDENTITY, 5)
     raise KeyboardInterrupt
 
 
-@pytest.fixture
-def model():
-    torch.manual_seed(0)
-    return torch.nn.Linear(4, 4)
+def train_weights(generate_batches, settings):
+    train_network(lambda: torch.nn.Linear(4, 4), generate_batches, compute_losses, settings)
+    return read_checkpoint(settings.checkpoint_file)["model"]["weight"]
 
 
-def test_training_reduces_the_loss(model, tmp_path):
-    train_network(model, [INPUTS] * 300, compute_losses, TrainingSettings(tmp_path / "model.pt", 60, 0.02))
+def test_training_minimizes_the_loss(tmp_path):
+    weights = train_weights(generate_random_batches, TrainingSettings(tmp_path / "model.pt", 300, 0.02))
 
-    assert compute_losses(model, INPUTS)["error"] < 0.01
+    torch.testing.assert_close(weights, IDENTITY, atol=0.1, rtol=0)
 
 
-def test_an_interrupted_run_resumes_from_its_checkpoint(model, tmp_path, monkeypatch):
+def test_two_runs_give_the_same_weights(tmp_path):
+    first, second = (
+        train_weights(generate_random_batches, TrainingSettings(tmp_path / name, 9, 0.02)) for name in "ab"
+    )
+
+    assert torch.equal(first, second)
+
+
+def test_an_interrupted_run_resumes_with_its_remaining_steps(tmp_path, monkeypatch):
     monkeypatch.setattr(loop, "CHECKPOINT_INTERVAL_SEC", 0)
-    settings = TrainingSettings(tmp_path / "model.pt", 60, 0.02)
+    settings = TrainingSettings(tmp_path / "model.pt", 7, 0.02)
     with pytest.raises(KeyboardInterrupt):
-        train_network(model, generate_batches_then_interrupt(5), compute_losses, settings)
+        train_weights(generate_five_batches_then_interrupt, settings)
 
-    train_network(model, [INPUTS] * 2, compute_losses, settings)
+    train_weights(lambda _rng: repeat(IDENTITY, 4), settings)
 
     assert read_checkpoint(settings.checkpoint_file)["step_count"] == 7
 
 
-def test_a_run_starts_from_the_initial_checkpoint(model, tmp_path):
-    write_checkpoint({"model": {"weight": INPUTS, "bias": torch.zeros(4)}}, tmp_path / "initial.pt")
+def test_a_finished_run_is_not_overwritten(tmp_path):
+    settings = TrainingSettings(tmp_path / "model.pt", 1, 0.02)
+    train_weights(generate_random_batches, settings)
 
-    train_network(model, [], compute_losses, TrainingSettings(tmp_path / "model.pt", 60, 0.02, tmp_path / "initial.pt"))
+    with pytest.raises(click.UsageError, match="finished run"):
+        train_weights(generate_random_batches, settings)
 
-    assert torch.equal(model.weight, INPUTS)
+
+def test_a_run_starts_from_the_initial_checkpoint(tmp_path):
+    write_checkpoint({"model": {"weight": IDENTITY, "bias": torch.zeros(4)}}, tmp_path / "initial.pt")
+
+    weights = train_weights(lambda _rng: [], TrainingSettings(tmp_path / "model.pt", 1, 0.02, tmp_path / "initial.pt"))
+
+    assert torch.equal(weights, IDENTITY)

@@ -23,7 +23,7 @@ def test_the_engine_runs_a_newly_trained_note_network(data_directory, weights_di
     checkpoint_file = weights_directory / "notes.pt"
     spectrogram = compute_spectrogram(NOISE)
 
-    run_command(train_notes, data_directory, "--checkpoint-file", checkpoint_file, "--cpu-minutes", 0.01)
+    run_command(train_notes, data_directory, "--checkpoint-file", checkpoint_file, "--step-count", 2)
     run_command(export_notes, checkpoint_file, "--output-directory", weights_directory)
 
     assert detect_notes(spectrogram).activations.onsets.shape == (len(spectrogram.log_magnitudes), PITCH_COUNT)
@@ -33,7 +33,7 @@ def test_the_engine_runs_a_newly_trained_drum_network(data_directory, weights_di
     checkpoint_file = weights_directory / "drums.pt"
     magnitudes = compute_drum_magnitudes(NOISE)
 
-    run_command(train_drums, data_directory, "--checkpoint-file", checkpoint_file, "--cpu-minutes", 0.01)
+    run_command(train_drums, data_directory, "--checkpoint-file", checkpoint_file, "--step-count", 2)
     run_command(export_drums, checkpoint_file, "--output-directory", weights_directory)
 
     assert compute_onset_probabilities(magnitudes).shape == (len(magnitudes), len(DrumClass))

@@ -2,9 +2,10 @@ import numpy as np
 import pytest
 
 from scorelark.domain.instruments import INSTRUMENTS
-from training.data.bank import RENDER_SAMPLE_RATE, Split
-from training.rendering.expression import apply_pedal
+from training.data.bank import BAND, RENDER_SAMPLE_RATE, Split
+from training.rendering.expression import apply_pedal, find_slurred_notes
 from training.rendering.parts import Part, create_notes
+from training.rendering.phrases import render_phrase
 from training.rendering.renderer import Renderer
 from training.rendering.scenarios import Scenario
 from training.rendering.singing import render_singing
@@ -57,6 +58,21 @@ def test_retuned_singing_sounds_at_its_labelled_pitches(renderer, rng):
     measured_pitches = [measure_pitch(part.samples, start_sec + 0.5) for start_sec in part.notes["start_sec"]]
 
     assert measured_pitches == part.notes["pitch"].tolist()
+
+
+@pytest.mark.parametrize("seed", range(4))
+def test_a_transposed_phrase_sounds_at_its_labelled_pitches(renderer, seed):
+    part = render_phrase(np.random.default_rng(seed), renderer.bank, [BAND], 5 * RENDER_SAMPLE_RATE).part
+
+    measured_pitches = [measure_pitch(part.samples, start_sec + 0.02) for start_sec in part.notes["start_sec"]]
+
+    assert measured_pitches == part.notes["pitch"].tolist()
+
+
+def test_only_a_note_that_a_nearby_other_pitch_follows_is_slurred():
+    notes = create_notes([(index, index + 1, pitch, 80) for index, pitch in enumerate((36, 55, 55, 57))])
+
+    assert find_slurred_notes(notes).tolist() == [False, False, True, False]
 
 
 def test_the_pedal_extends_the_sound_but_not_the_key_release():

@@ -49,7 +49,7 @@ def build_six_eight_score(chords):
 
 def train_and_export(network, corpus_directory, weights_directory):
     checkpoint_file = weights_directory / f"{network}.pt"
-    run_command(train_model, network, corpus_directory, "--checkpoint-file", checkpoint_file, "--cpu-minutes", 0.01)
+    run_command(train_model, network, corpus_directory, "--checkpoint-file", checkpoint_file, "--step-count", 2)
     run_command(export_model, network, checkpoint_file, "--output-directory", weights_directory)
 
 

@@ -18,21 +18,32 @@ BAND = (
 )
 VOWEL_FORMANTS_HZ = ((750, 1200, 2700), (450, 1900, 2700), (480, 850, 2700))
 FORMANT_BANDWIDTH_HZ = 130
+FRICATIVE_SIZE = SAMPLE_RATE // 16
 SAMPLE_COUNT = 9 * SAMPLE_RATE
 
 
+def apply_vowel(source, vowel_index):
+    for formant_hz in VOWEL_FORMANTS_HZ[vowel_index % len(VOWEL_FORMANTS_HZ)]:
+        pole = np.exp(np.pi * (2j * formant_hz - FORMANT_BANDWIDTH_HZ) / SAMPLE_RATE)
+        denominator = np.poly([pole, pole.conjugate()])
+        source = signal.lfilter([denominator.sum()], denominator, source)
+    return source / source.std()
+
+
 def synthesize_voice(tuning_semitones=0):
-    """Sing `MELODY` on changing vowels, with a scoop into each note and a wide vibrato."""
-    samples = np.zeros(SAMPLE_COUNT)
+    """Sing each note of `MELODY` on a fricative and a diphthong, with a scoop and a wide vibrato."""
+    rng, samples = np.random.default_rng(0), np.zeros(SAMPLE_COUNT)
     for index, note in enumerate(MELODY):
-        times_sec = np.arange(0, note.duration_sec, 1 / SAMPLE_RATE)
+        times_sec, start = np.arange(0, note.duration_sec, 1 / SAMPLE_RATE), round(note.start_sec * SAMPLE_RATE)
         ornaments = 0.6 * np.sin(2 * np.pi * 5.7 * times_sec) - 2 * np.exp(-times_sec / 0.03)
         phases = 2 * np.pi * convert_pitch_to_hz(note.pitch_midi + tuning_semitones + ornaments).cumsum() / SAMPLE_RATE
-        source = sum(np.sin(harmonic * phases) / harmonic for harmonic in range(1, 20))
-        source *= uniform_filter1d(np.ones(len(source)), SAMPLE_RATE // 20, mode="constant") ** 4
-        for formant_hz in VOWEL_FORMANTS_HZ[index % len(VOWEL_FORMANTS_HZ)]:
-            resonator = signal.iirpeak(formant_hz, formant_hz / FORMANT_BANDWIDTH_HZ, fs=SAMPLE_RATE)
-            samples[round(note.start_sec * SAMPLE_RATE) :][: len(source)] += signal.lfilter(*resonator, source)
+        source = sum(np.sin(harmonic * phases) / harmonic**1.5 for harmonic in range(1, 20))
+        source *= uniform_filter1d(np.ones(len(source)), SAMPLE_RATE // 10, mode="constant") ** 4
+        fade = times_sec / note.duration_sec
+        samples[start:][: len(source)] += (1 - fade) * apply_vowel(source, index) + fade * apply_vowel(
+            source, index + 1
+        )
+        samples[start - FRICATIVE_SIZE : start] += np.diff(rng.normal(0, 0.15, FRICATIVE_SIZE + 1))
     return build_stereo(0.1 * samples / samples.std())
 
 

@@ -1,5 +1,6 @@
 """Decoding, measurement and storage of source audio."""
 
+import math
 from pathlib import Path
 from typing import BinaryIO
 
@@ -22,9 +23,10 @@ LOOP_FRACTIONS = (0.25, 0.75)
 LOOP_SEARCH_SIZE = 800
 
 
-def read_audio_file(audio_file: Path) -> FloatArray:
-    samples, sample_rate = soundfile.read(audio_file, dtype="float32", always_2d=True)
-    return np.asarray(soxr.resample(samples.mean(axis=1), sample_rate, RENDER_SAMPLE_RATE))
+def read_audio_file(audio_file: Path, max_duration_sec: float = math.inf) -> FloatArray:
+    with soundfile.SoundFile(audio_file) as file:
+        samples = file.read(int(min(file.frames, max_duration_sec * file.samplerate)), "float32", always_2d=True)
+        return np.asarray(soxr.resample(samples.mean(axis=1), file.samplerate, RENDER_SAMPLE_RATE))
 
 
 def store_audio(output: BinaryIO, audio: FloatArray) -> Span:

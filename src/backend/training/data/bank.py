@@ -17,12 +17,16 @@ INDEX_FILE_NAME = "index.json"
 AUDIO_FILE_NAME = "audio.bin"
 SCORE_FILE_NAME = "scores.bin"
 FULL_SCALE = 32_767
+BAND = "band"
+"""The instrument of a recording that is a whole mix without a voice."""
 SCORE_NOTE_DTYPE = np.dtype(
     [("start_beat", "f4"), ("end_beat", "f4"), ("pitch", "u1"), ("velocity", "u1"), ("track_index", "u2")]
 )
 
 Span = tuple[int, int]
 """Start and stop index in the audio or score file."""
+Labels = tuple[tuple[float, float, float], ...]
+"""Rows of start_sec, end_sec and fractional MIDI pitch."""
 
 
 class Split(StrEnum):
@@ -92,8 +96,11 @@ class Piece:
 class Recording:
     span: Span
     split: Split
-    notes: tuple[tuple[float, float, float], ...] = ()
-    """Model-labelled (start_sec, end_sec, fractional MIDI pitch)."""
+    source: str
+    instrument: str = ""
+    """A catalogue code or `BAND`. Noise has none."""
+    notes: Labels = ()
+    drum_hits: Labels = ()
 
 
 @dataclass(frozen=True)

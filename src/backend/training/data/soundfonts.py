@@ -36,11 +36,12 @@ class SoundFont:
     drum_keys: Mapping[int, DrumKey] = field(default_factory=DRUM_KEYS.copy)
 
 
-def list_soundfonts(soundfont_directory: Path) -> list[SoundFont]:
+def list_soundfonts(soundfont_directory: Path, material_directory: Path) -> list[SoundFont]:
     # The AVL kits have a hi-hat swish and a choked crash where General MIDI has its high toms.
     avl_drum_keys = {key: drum for key, drum in DRUM_KEYS.items() if drum is not DrumKey.HIGH_TOM}
     return [
         SoundFont(soundfont_directory / "FluidR3_GM.sf2", drum_programs=(0, 8, 16, 24, 25, 32, BRUSH_PROGRAM)),
+        SoundFont(material_directory / "soundfonts/GeneralUser.sf2", drum_programs=(0, 16, 32)),
         SoundFont(soundfont_directory / "TimGM6mb.sf2"),
         SoundFont(soundfont_directory / "OPL-3_FM_128M.sf2", ("synthesizer", "electric_piano"), drum_programs=()),
         SoundFont(soundfont_directory / "Black_Pearl_4_LV2.sf2", instruments=(), drum_keys=avl_drum_keys),

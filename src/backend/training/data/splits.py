@@ -21,6 +21,8 @@ VALIDATION_SOURCES = frozenset(
         # Drum kits
         "sams_sonor",
         "ColomboAcousticDrumkit",
+        # Instrumental bands
+        "0lhi/FreePD",
     }
 )
 VALIDATION_NAME_INTERVAL = 10

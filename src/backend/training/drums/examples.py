@@ -3,7 +3,6 @@
 from collections import deque
 from collections.abc import Iterator
 from dataclasses import replace
-from pathlib import Path
 from typing import NamedTuple
 
 import numpy as np
@@ -14,14 +13,14 @@ from scorelark.analysis.drums.classes import GENERAL_MIDI_KEYS, DrumClass
 from scorelark.analysis.drums.features import BAND_COUNT, DRUM_FRAME_RATE, compute_drum_magnitudes
 from scorelark.analysis.inference import FloatArray
 from scorelark.analysis.spectrogram import compress_magnitudes
-from training.data.bank import Split
 from training.rendering.drumming import generate_drum_part
 from training.rendering.excerpts import Grid
-from training.rendering.mixing import RenderedClip, choose_recording_excerpt, mix_parts
+from training.rendering.mixing import RenderedClip, mix_parts
 from training.rendering.parts import Notes, RenderedPart, create_notes
+from training.rendering.phrases import GUITARS, render_phrase
 from training.rendering.randomness import Rng, choose_item, choose_key, generate_curve
 from training.rendering.renderer import Renderer
-from training.rendering.scenarios import Scenario, arrange_scenario
+from training.rendering.scenarios import BASSES, Scenario, arrange_scenario
 from training.targets import mark_onset
 
 BACKING_SCENARIO_WEIGHTS = {
@@ -32,19 +31,19 @@ BACKING_SCENARIO_WEIGHTS = {
     Scenario.SINGING: 1,
     Scenario.CHAMBER: 0.5,
 }
-REAL_PHRASE_PROBABILITY = 0.25
+REAL_PHRASE_PROBABILITY = 0.35
 MEDIAN_BACKING_GAIN = 2
 DRUMLESS_BAND_PROBABILITY = 0.05
 DRUMLESS_OTHER_PROBABILITY = 0.4
 UNACCOMPANIED_PROBABILITY = 0.17
-CLIP_SEC = 7
-FRAME_COUNT = 320
+CLIP_SEC = 8
+FRAME_COUNT = 448
 ONSET_HALF_WIDTH_FRAMES = 1.8
-BATCH_SIZE = 12
-BATCH_NEW_CLIP_COUNT = 3
-NEW_BACKING_PROBABILITY = 0.3
-POOL_BACKING_COUNT = 200
-POOL_CLIP_COUNT = 800
+BATCH_SIZE = 10
+BATCH_NEW_CLIP_COUNT = 2
+NEW_BACKING_PROBABILITY = 0.2
+POOL_BACKING_COUNT = 400
+POOL_CLIP_COUNT = 2500
 
 
 class Backing(NamedTuple):
@@ -65,8 +64,7 @@ class DrumBatch(NamedTuple):
     onsets: Tensor
 
 
-def generate_batches(data_directory: Path) -> Iterator[DrumBatch]:
-    rng, renderer = np.random.default_rng(), Renderer(data_directory, Split.TRAIN)
+def generate_batches(rng: Rng, renderer: Renderer) -> Iterator[DrumBatch]:
     backings = deque([render_backing(rng, renderer)], POOL_BACKING_COUNT)
     pool: deque[Example] = deque(maxlen=POOL_CLIP_COUNT)
     while True:
@@ -82,7 +80,7 @@ def render_backing(rng: Rng, renderer: Renderer) -> Backing:
     pitched_parts = [part for part in excerpt.parts if part.instrument != "drums"]
     samples = renderer.render_parts(rng, CLIP_SEC, pitched_parts).mixture
     if rng.random() < REAL_PHRASE_PROBABILITY:
-        phrase = choose_recording_excerpt(rng, renderer.bank, renderer.bank.phrases, len(samples))
+        phrase = render_phrase(rng, renderer.bank, [*GUITARS, *BASSES], len(samples)).part.samples
         samples = 0.7 * samples + rng.uniform(0.3, 0.8) * phrase
     drum_notes = next((part.notes for part in excerpt.parts if part.instrument == "drums"), None)
     return Backing(RenderedPart("backing", create_notes([]), samples), excerpt.grid, drum_notes)

@@ -11,6 +11,7 @@ from scorelark.analysis.inference import WEIGHTS_DIRECTORY
 from training.checkpoints import load_weights
 from training.drums.model import DrumNetwork
 from training.export import export_network
+from training.options import EXISTING_FILE
 
 
 class DrumProbabilities(nn.Module):
@@ -25,7 +26,7 @@ class DrumProbabilities(nn.Module):
 
 
 @click.command()
-@click.argument("checkpoint_file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
+@click.argument("checkpoint_file", type=EXISTING_FILE)
 @click.option("--output-directory", type=click.Path(file_okay=False, path_type=Path), default=WEIGHTS_DIRECTORY)
 def export_drums(checkpoint_file: Path, output_directory: Path) -> None:
     """Write drums.onnx, by default over the engine's."""

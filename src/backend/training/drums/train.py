@@ -1,5 +1,6 @@
 """The command that trains the drum network."""
 
+from functools import partial
 from pathlib import Path
 from typing import Any
 
@@ -8,9 +9,12 @@ from torch import Tensor
 from torch.nn import functional
 
 from scorelark.analysis.drums.classes import DrumClass
+from training.data.bank import Split
 from training.drums.examples import DrumBatch, generate_batches
 from training.drums.model import DrumNetwork
 from training.loop import TrainingSettings, add_training_options, train_network
+from training.options import EXISTING_DIRECTORY
+from training.rendering.renderer import Renderer
 
 CLASS_WEIGHTS = {
     DrumClass.KICK: 1.5,
@@ -31,11 +35,14 @@ def compute_losses(model: DrumNetwork, batch: DrumBatch) -> dict[str, Tensor]:
 
 
 @click.command()
-@click.argument("data_directory", type=click.Path(exists=True, file_okay=False, path_type=Path))
+@click.argument("data_directory", type=EXISTING_DIRECTORY)
 @add_training_options
 def train_drums(data_directory: Path, **options: Any) -> None:
     """Train on audio rendered from DATA_DIRECTORY."""
-    train_network(DrumNetwork(), generate_batches(data_directory), compute_losses, TrainingSettings(**options))
+    renderer = Renderer(data_directory, Split.TRAIN)
+    train_network(
+        DrumNetwork, partial(generate_batches, renderer=renderer), compute_losses, TrainingSettings(**options)
+    )
 
 
 if __name__ == "__main__":

@@ -9,14 +9,13 @@ from scorelark.analysis.inference import WEIGHTS_DIRECTORY
 from scorelark.analysis.music_detection.detection import NETWORK_NAME
 from training.classifier import describe_calibration, export_classifier, fit_classifier
 from training.data.bank import Split
-from training.data.prepare import EXISTING_DIRECTORY
+from training.data.sound_sources import find_sound_sources
 from training.music_detection.examples import render_window_features
-from training.music_detection.sources import find_sound_sources
+from training.options import EXISTING_DIRECTORY, EXISTING_FILE
 from training.rendering.renderer import Renderer
 
 HIDDEN_SIZE = 48
 FEATURE_NOISE = 0.35
-INPUT_FILE = click.Path(exists=True, dir_okay=False, path_type=Path)
 
 
 @click.group()
@@ -47,8 +46,8 @@ def render_example_file(
 
 
 @main.command("fit")
-@click.argument("example_file", type=INPUT_FILE)
-@click.argument("validation_file", type=INPUT_FILE)
+@click.argument("example_file", type=EXISTING_FILE)
+@click.argument("validation_file", type=EXISTING_FILE)
 @click.option("--output-directory", type=EXISTING_DIRECTORY, default=WEIGHTS_DIRECTORY)
 def fit_music_detector(example_file: Path, validation_file: Path, output_directory: Path) -> None:
     """Fit the detector to EXAMPLE_FILE, export it, and print its accuracy on VALIDATION_FILE."""

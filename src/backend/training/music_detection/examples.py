@@ -11,9 +11,9 @@ from scorelark.analysis.spectrogram import FRAME_RATE
 from scorelark.analysis.vocals.contour import convert_pitch_to_hz
 from scorelark.audio.decoding import MIN_DURATION_SEC
 from training.data.bank import RENDER_SAMPLE_RATE
+from training.data.sound_sources import SoundSources
 from training.music_detection.non_music import generate_non_music, generate_speech
 from training.music_detection.singing import retune_speech
-from training.music_detection.sources import SoundSources
 from training.parts.clips import compute_clip_spectrogram
 from training.rendering.mixing import choose_recording_excerpt, mix_parts
 from training.rendering.parts import Part, RenderedPart, create_notes

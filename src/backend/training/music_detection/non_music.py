@@ -12,7 +12,7 @@ from scorelark.analysis.fourier import normalize_level
 from scorelark.analysis.inference import FloatArray
 from training.data.audio_files import read_audio_file
 from training.data.bank import RENDER_SAMPLE_RATE, Bank
-from training.music_detection.sources import SoundSources
+from training.data.sound_sources import SoundSources
 from training.rendering.mixing import choose_recording_excerpt
 from training.rendering.randomness import Rng, choose_item, choose_key, draw_log_uniform, generate_curve
 

@@ -2,7 +2,6 @@
 
 from collections import deque
 from collections.abc import Iterator
-from pathlib import Path
 from typing import NamedTuple
 
 import numpy as np
@@ -21,22 +20,21 @@ from scorelark.analysis.spectrogram import (
     compress_magnitudes,
     compute_magnitudes,
 )
-from training.data.bank import RENDER_SAMPLE_RATE, Split
-from training.rendering.mixing import RenderedClip
+from training.data.bank import RENDER_SAMPLE_RATE
 from training.rendering.randomness import Rng, choose_item, choose_key, generate_curve
 from training.rendering.renderer import Renderer
 from training.rendering.scenarios import Scenario
 from training.targets import mark_interval, mark_onset
 
 SCENARIO_WEIGHTS = {
-    Scenario.PIANO: 19,
-    Scenario.KEYS: 3,
-    Scenario.GUITAR: 15,
-    Scenario.SOLO: 10,
-    Scenario.SINGING: 4,
-    Scenario.CHAMBER: 18,
+    Scenario.PIANO: 8,
+    Scenario.KEYS: 5,
+    Scenario.GUITAR: 14,
+    Scenario.SOLO: 8,
+    Scenario.SINGING: 3,
+    Scenario.CHAMBER: 22,
     Scenario.ACCOMPANIED: 6,
-    Scenario.BAND: 24,
+    Scenario.BAND: 32,
     Scenario.DRUMS: 1.5,
 }
 CLIP_SEC = 8
@@ -45,8 +43,9 @@ EDGE_FRAMES = 5
 FRAME_COUNT = 96
 BATCH_SIZE = 6
 GROUP_BATCH_COUNT = 6
-GROUP_NEW_CLIP_COUNT = 8
-POOL_CLIP_COUNT = 300
+GROUP_NEW_CLIP_COUNT = 4
+INITIAL_CLIP_COUNT = 20
+POOL_CLIP_COUNT = 1200
 GAIN_RANGE_DB = (-16, 6)
 
 
@@ -65,13 +64,11 @@ class NoteBatch(NamedTuple):
     has_piano: Tensor
 
 
-def generate_batches(data_directory: Path) -> Iterator[NoteBatch]:
+def generate_batches(rng: Rng, renderer: Renderer) -> Iterator[NoteBatch]:
     """Yield augmented windows from a pool of recently rendered clips."""
-    rng, renderer = np.random.default_rng(), Renderer(data_directory, Split.TRAIN)
-    pool: deque[Example] = deque(maxlen=POOL_CLIP_COUNT)
+    pool = deque((render_example(rng, renderer) for _ in range(INITIAL_CLIP_COUNT)), POOL_CLIP_COUNT)
     while True:
-        for _ in range(GROUP_NEW_CLIP_COUNT):
-            pool.append(build_example(renderer.render_clip(rng, CLIP_SEC, choose_key(rng, SCENARIO_WEIGHTS))))
+        pool.extend(render_example(rng, renderer) for _ in range(GROUP_NEW_CLIP_COUNT))
         windows = [cut_window(rng, choose_item(rng, pool)) for _ in range(GROUP_BATCH_COUNT * BATCH_SIZE)]
         # All examples of a batch get the same number of candidate pitches.
         windows.sort(key=lambda window: np.count_nonzero(window.note_targets[..., 1].any(axis=0)))
@@ -79,7 +76,8 @@ def generate_batches(data_directory: Path) -> Iterator[NoteBatch]:
             yield collate_examples(windows[start : start + BATCH_SIZE])
 
 
-def build_example(clip: RenderedClip) -> Example:
+def render_example(rng: Rng, renderer: Renderer) -> Example:
+    clip = renderer.render_clip(rng, CLIP_SEC, choose_key(rng, SCENARIO_WEIGHTS))
     magnitudes = compute_magnitudes(soxr.resample(clip.mixture, RENDER_SAMPLE_RATE, SPECTROGRAM_SAMPLE_RATE))
     note_targets = np.zeros((len(magnitudes), PITCH_COUNT, 3), np.float32)
     pedal = np.zeros(len(magnitudes), np.float32)

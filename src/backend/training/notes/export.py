@@ -11,6 +11,7 @@ from scorelark.analysis.spectrogram import BIN_COUNT, FFT_SIZES
 from training.checkpoints import load_weights
 from training.export import export_network
 from training.notes.model import CandidateNetwork, NoteModel, NoteNetwork
+from training.options import EXISTING_FILE
 
 
 class CandidateProbabilities(nn.Module):
@@ -36,10 +37,10 @@ class NoteProbabilities(nn.Module):
 
 
 @click.command()
-@click.argument("checkpoint_file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
+@click.argument("checkpoint_file", type=EXISTING_FILE)
 @click.option("--output-directory", type=click.Path(file_okay=False, path_type=Path), default=WEIGHTS_DIRECTORY)
 def export_notes(checkpoint_file: Path, output_directory: Path) -> None:
-    """Write note_candidates.onnx and notes.onnx, by default over the engine's."""
+    """Write the candidate and note networks of CHECKPOINT_FILE, by default over the engine's."""
     model = NoteModel()
     load_weights(model, checkpoint_file)
     features = torch.rand(50, BIN_COUNT, len(FFT_SIZES))

@@ -10,10 +10,12 @@ from torch import Tensor
 from torch.nn import functional
 
 from scorelark.analysis.notes.activations import MIN_CANDIDATE_COUNT, MIN_CANDIDATE_PROBABILITY
+from training.data.bank import Split
 from training.loop import TrainingSettings, add_training_options, train_network
 from training.notes.examples import NoteBatch, generate_batches
 from training.notes.model import CANDIDATE_POOLED_FRAMES, NoteModel
-from training.prefetching import prefetch_batches
+from training.options import EXISTING_DIRECTORY
+from training.rendering.renderer import Renderer
 
 MAX_CANDIDATE_COUNT = 52
 LOSS_WEIGHTS = {"candidates": 0.1, "onsets": 0.8, "sounding": 0.14, "key_down": 0.14, "pedal": 0.15}
@@ -56,12 +58,17 @@ def compute_frame_loss(logits: Tensor, targets: Tensor, example_weights: Tensor)
 
 
 @click.command()
-@click.argument("data_directory", type=click.Path(exists=True, file_okay=False, path_type=Path))
+@click.argument("data_directory", type=EXISTING_DIRECTORY)
 @add_training_options
 def train_notes(data_directory: Path, **options: Any) -> None:
-    """Train on audio that a second process renders from DATA_DIRECTORY."""
-    batches = prefetch_batches(partial(generate_batches, data_directory))
-    train_network(NoteModel(), batches, compute_losses, TrainingSettings(**options))
+    """Train on audio rendered from DATA_DIRECTORY."""
+    renderer = Renderer(data_directory, Split.TRAIN)
+    train_network(
+        NoteModel,
+        partial(generate_batches, renderer=renderer),
+        compute_losses,
+        TrainingSettings(**options),
+    )
 
 
 if __name__ == "__main__":

@@ -1,6 +1,7 @@
 """`python -m training.parts render`, then `train`, `export` and `calibrate`."""
 
 from collections.abc import Sequence
+from functools import partial
 from pathlib import Path
 from typing import Any
 
@@ -14,12 +15,13 @@ from scorelark.analysis.parts.features import FEATURE_COUNT
 from scorelark.analysis.vocals import singer
 from training.checkpoints import load_weights
 from training.classifier import describe_calibration, export_classifier, fit_classifier
-from training.data.bank import Split
-from training.data.prepare import EXISTING_DIRECTORY
+from training.data.bank import BAND, Split
+from training.engine_input import convert_to_stereo
 from training.export import export_network
 from training.loop import TrainingSettings, add_training_options, train_network
+from training.options import EXISTING_DIRECTORY, EXISTING_FILE
 from training.parts import calibration
-from training.parts.clips import convert_to_stereo, create_renderer
+from training.parts.clips import create_renderer
 from training.parts.examples import read_examples, render_examples, write_examples
 from training.parts.loss import compute_losses, generate_batches
 from training.parts.model import PartInference, PartModel
@@ -53,27 +55,26 @@ def render_example_files(data_directory: Path, example_directory: Path, clip_cou
 
 @main.command("train")
 @click.argument("example_directory", type=EXISTING_DIRECTORY)
-@click.option("--seed", default=0, show_default=True)
 @add_training_options
-def train_part_network(example_directory: Path, seed: int, **settings: Any) -> None:
+def train_part_network(example_directory: Path, **settings: Any) -> None:
     """Train on the examples in EXAMPLE_DIRECTORY."""
-    torch.manual_seed(seed)
-    batches = generate_batches(np.random.default_rng(seed), read_examples(example_directory))
-    train_network(PartModel(), batches, compute_losses, TrainingSettings(**settings))
+    examples = read_examples(example_directory)
+    train_network(PartModel, partial(generate_batches, examples=examples), compute_losses, TrainingSettings(**settings))
 
 
 @main.command("export")
-@click.argument("checkpoint_file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
+@click.argument("checkpoint_files", type=EXISTING_FILE, nargs=-1, required=True)
 @click.option("--output-directory", type=EXISTING_DIRECTORY, default=WEIGHTS_DIRECTORY)
-def export_part_network(checkpoint_file: Path, output_directory: Path) -> None:
-    """Export CHECKPOINT_FILE, by default as the engine's network."""
-    model = PartModel()
-    load_weights(model, checkpoint_file)
+def export_part_network(checkpoint_files: Sequence[Path], output_directory: Path) -> None:
+    """Export the ensemble of CHECKPOINT_FILES, by default as the engine's network."""
+    models = [PartModel() for _ in checkpoint_files]
+    for model, checkpoint_file in zip(models, checkpoint_files, strict=True):
+        load_weights(model, checkpoint_file)
     notes = torch.rand(EXPORT_NOTE_COUNT, 3) + torch.tensor([0, 1, 60])
     inputs = {"features": torch.rand(EXPORT_NOTE_COUNT, FEATURE_COUNT), "notes": notes}
     output_names = ["log_probabilities", "validity_logits", "affinities"]
     onnx_file = output_directory / f"{evidence.NETWORK_NAME}.onnx"
-    export_network(PartInference(model), inputs, output_names, {name: {0: "note"} for name in inputs}, onnx_file)
+    export_network(PartInference(models), inputs, output_names, {name: {0: "note"} for name in inputs}, onnx_file)
 
 
 @main.command("calibrate")
@@ -88,8 +89,11 @@ def calibrate_confidences(data_directory: Path, clip_count: int, output_director
     for clip_index in range(clip_count):
         clip = calibration.render_calibration_clip(np.random.default_rng(clip_index), renderer)
         if note_evidence := calibration.predict_clip_evidence(clip):
-            cluster_examples += calibration.collect_cluster_examples(note_evidence, clip.parts)
-            singer_examples.append(calibration.build_singer_example(convert_to_stereo(clip), note_evidence, clip.parts))
+            if all(part.instrument != BAND for part in clip.parts):
+                cluster_examples += calibration.collect_cluster_examples(note_evidence, clip.parts)
+            singer_examples.append(
+                calibration.build_singer_example(convert_to_stereo(clip.mixture), note_evidence, clip.parts)
+            )
     export_regression(cluster_examples, output_directory / f"{confidence.NETWORK_NAME}.onnx")
     export_regression(singer_examples, output_directory / f"{singer.NETWORK_NAME}.onnx")
 

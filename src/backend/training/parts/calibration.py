@@ -21,16 +21,21 @@ from scorelark.analysis.stems.masks import predict_group_masks
 from scorelark.analysis.vocals.extraction import build_provisional_parts
 from scorelark.analysis.vocals.singer import VOCALS, read_sung_line
 from scorelark.audio.samples import StereoSamples
+from training.data.bank import BAND, RENDER_SAMPLE_RATE
 from training.parts.clips import SCENARIO_WEIGHTS, arrange_parts, compute_clip_spectrogram
 from training.parts.labelling import NO_PLAYER, label_notes
-from training.rendering.mixing import RenderedClip
+from training.rendering.mixing import RenderedClip, mix_parts
 from training.rendering.parts import RenderedPart
+from training.rendering.phrases import render_phrase
 from training.rendering.randomness import Rng, choose_key
 from training.rendering.renderer import Renderer
 from training.rendering.scenarios import Scenario
+from training.rendering.singing import render_band_singer
 
 CALIBRATION_SCENARIO_WEIGHTS = SCENARIO_WEIGHTS | {Scenario.BAND: 0.35, Scenario.DRUMS: 0.05}
 DURATION_RANGE_SEC = (8, 36)
+REAL_BAND_PROBABILITY = 0.22
+SINGER_PROBABILITY = 0.4
 FEATURE_NOISE = 0.2
 MIN_PLAYER_PRECISION = 0.35
 """A cluster stands for a player if no other has more of the player's notes, and this fraction of its own are theirs."""
@@ -40,6 +45,10 @@ LabelledFeatures = tuple[FloatArray, bool]
 
 def render_calibration_clip(rng: Rng, renderer: Renderer) -> RenderedClip:
     duration_sec = rng.uniform(*DURATION_RANGE_SEC)
+    if rng.random() < REAL_BAND_PROBABILITY:
+        band = render_phrase(rng, renderer.bank, [BAND], round(duration_sec * RENDER_SAMPLE_RATE)).part
+        singers = [render_band_singer(rng, renderer.bank, band)] if rng.random() < SINGER_PROBABILITY else []
+        return mix_parts(rng, renderer.bank, [band, *singers])
     parts = arrange_parts(rng, renderer.bank, duration_sec, choose_key(rng, CALIBRATION_SCENARIO_WEIGHTS))
     return renderer.render_parts(rng, duration_sec, parts)
 
@@ -53,10 +62,11 @@ def predict_clip_evidence(clip: RenderedClip) -> NoteEvidence | None:
 def collect_cluster_examples(evidence: NoteEvidence, parts: Sequence[RenderedPart]) -> Iterator[LabelledFeatures]:
     """Dissolve the false clusters from the smallest, yielding each as it goes, and then yield the true ones."""
     players, is_played = label_notes(evidence.notes, parts)
-    players[~is_played] = NO_PLAYER
+    is_false = ~is_played.any(axis=1)
+    players[is_false] = NO_PLAYER
     clusters = propose_clusters(evidence, PlayerConstraints())
     # False notes on their own are what remains of a drum solo, or of a song after its singer is extracted.
-    false_notes = np.flatnonzero(~is_played & (evidence.notes["confidence"] >= MIN_CONFIDENCE))
+    false_notes = np.flatnonzero(is_false & (evidence.notes["confidence"] >= MIN_CONFIDENCE))
     if 0 < len(false_notes) < MIN_CERTAIN_NOTE_COUNT / 2:
         yield compute_cluster_features(evidence, [max(cluster_notes(evidence, false_notes), key=len)])[0], False
     while clusters:

@@ -7,7 +7,6 @@ import numpy as np
 import soxr
 
 from scorelark.analysis.spectrogram import SPECTROGRAM_SAMPLE_RATE, Spectrogram, compute_log_magnitudes
-from scorelark.audio.samples import SAMPLE_RATE, StereoSamples
 from training.data.bank import RENDER_SAMPLE_RATE, Bank, Split
 from training.parts.ensembles import arrange_ensemble, arrange_jazz_combo, arrange_piano_trio, choose_lines
 from training.rendering.expression import add_expression
@@ -18,7 +17,6 @@ from training.rendering.renderer import Renderer
 from training.rendering.scenarios import Scenario, arrange_scenario, arrange_solo
 
 HELD_OUT_LIBRARY = "TimGM6mb"
-CLIP_AMPLITUDE = 0.1
 
 
 class PartScenario(StrEnum):
@@ -29,13 +27,13 @@ class PartScenario(StrEnum):
 
 
 SCENARIO_WEIGHTS: dict[Scenario | PartScenario, float] = {
-    PartScenario.ENSEMBLE: 0.33,
-    PartScenario.PIANO_TRIO: 0.1,
-    PartScenario.JAZZ_COMBO: 0.15,
+    PartScenario.ENSEMBLE: 0.25,
+    PartScenario.PIANO_TRIO: 0.06,
+    PartScenario.JAZZ_COMBO: 0.1,
     PartScenario.VARIED_GUITAR: 0.03,
-    Scenario.BAND: 0.2,
+    Scenario.BAND: 0.34,
     Scenario.ACCOMPANIED: 0.05,
-    Scenario.SOLO: 0.05,
+    Scenario.SOLO: 0.08,
     Scenario.SINGING: 0.02,
     Scenario.GUITAR: 0.02,
     Scenario.KEYS: 0.02,
@@ -87,9 +85,3 @@ def arrange_varied_guitar(rng: Rng, bank: Bank, duration_sec: float) -> list[Par
 def compute_clip_spectrogram(clip: RenderedClip) -> Spectrogram:
     samples = soxr.resample(clip.mixture, RENDER_SAMPLE_RATE, SPECTROGRAM_SAMPLE_RATE)
     return Spectrogram(compute_log_magnitudes(samples), tuning_semitones=0)
-
-
-def convert_to_stereo(clip: RenderedClip) -> StereoSamples:
-    """Return the mixture in the engine's input format."""
-    samples = CLIP_AMPLITUDE * soxr.resample(clip.mixture, RENDER_SAMPLE_RATE, SAMPLE_RATE)
-    return np.stack([samples, samples], axis=1, dtype=np.float32)

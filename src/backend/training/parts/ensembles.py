@@ -1,5 +1,7 @@
 """Ensembles with usual line-ups and registers, from which the network learns who plays with whom."""
 
+from dataclasses import replace
+
 import numpy as np
 
 from scorelark.analysis.parts.classes import is_melodic
@@ -10,6 +12,7 @@ from training.rendering.parts import Notes, Part, remove_overlaps
 from training.rendering.randomness import Rng, choose_item, choose_key
 from training.rendering.scenarios import (
     BRASS,
+    LEAD_STYLE_PROBABILITY,
     MELODIC,
     RARE_WINDS,
     SAXOPHONES,
@@ -93,8 +96,10 @@ def arrange_jazz_combo(rng: Rng, bank: Bank, duration_sec: float) -> list[Part]:
             parts.append(part)
         elif part.instrument in COMBO_BASSES and rng.random() < COMBO_BASS_PROBABILITY:
             parts.append(Part(choose_key(rng, COMBO_BASSES), part.notes))
-        elif part.instrument not in COMBO_BASSES and is_melodic(part.instrument):
-            parts.append(assign_line(rng, part.notes, COMBO_WINDS))
+        elif part.instrument not in COMBO_BASSES and (part.is_lead or is_melodic(part.instrument)):
+            parts.append(
+                replace(assign_line(rng, part.notes, COMBO_WINDS), is_lead=rng.random() < LEAD_STYLE_PROBABILITY)
+            )
         else:
             keyboard_parts.append(part)
     if any(len(part.notes) for part in keyboard_parts[:2]):

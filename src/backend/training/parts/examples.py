@@ -14,51 +14,58 @@ from scorelark.analysis.parts.evidence import MAX_WINDOW_NOTES, WINDOW_SEC, buil
 from scorelark.analysis.parts.features import FEATURE_COUNT, compute_note_features
 from scorelark.analysis.parts.note_table import NoteTable
 from scorelark.analysis.spectrogram import BIN_COUNT, compress_magnitudes, expand_magnitudes
-from training.parts.clips import SCENARIO_WEIGHTS, arrange_parts, compute_clip_spectrogram
-from training.parts.labelling import NO_PLAYER, label_notes, simulate_detection
+from training.data.bank import RENDER_SAMPLE_RATE
+from training.parts.clips import SCENARIO_WEIGHTS, PartScenario, arrange_parts, compute_clip_spectrogram
+from training.parts.labelling import NO_PLAYER, label_notes
 from training.rendering.mixing import mix_parts
 from training.rendering.parts import RenderedPart
+from training.rendering.phrases import GUITARS, render_phrase
 from training.rendering.randomness import Rng, choose_key, generate_curve
 from training.rendering.renderer import Renderer
-from training.rendering.scenarios import Scenario
-from training.stems.clips import choose_real_guitar
+from training.rendering.scenarios import BASSES, Scenario
 
 EXAMPLE_DTYPE = np.dtype(
-    [("features", "f2", FEATURE_COUNT), ("notes", "f4", 3), ("instrument", "i8"), ("player", "i8"), ("is_played", "?")]
+    [
+        ("features", "f2", FEATURE_COUNT),
+        ("notes", "f4", 3),
+        ("instrument", "i8"),
+        ("player_bits", "i8"),
+        ("is_played", "?"),
+    ]
 )
+"""`player_bits` has a bit for each part that played or caused the note."""
 MIN_NOTE_COUNT = 3
 VARIANT_COUNT = 3
-NOTE_NETWORK_PROBABILITY = 0.7
-"""The other clips get simulated errors, which cost less and do not depend on the note network's version."""
-REAL_GUITAR_PROBABILITY = 0.25
+REAL_GUITAR_PROBABILITY = 0.3
+REAL_BASS_PROBABILITY = 0.12
 
 Example = NDArray[np.void]
 """One row of `EXAMPLE_DTYPE` for each note."""
 
 
 def render_examples(rng: Rng, renderer: Renderer) -> Iterator[Example]:
-    """Render one clip, and yield variants with different equalizers and detection errors."""
-    scenario = choose_key(rng, SCENARIO_WEIGHTS)
-    uses_note_network = rng.random() < NOTE_NETWORK_PROBABILITY
-    has_real_guitar = scenario is Scenario.BAND and uses_note_network and rng.random() < REAL_GUITAR_PROBABILITY
-    parts = arrange_parts(rng, renderer.bank, WINDOW_SEC, scenario)
-    if has_real_guitar:
-        parts = [part for part in parts if part.instrument in ("vocals", "bass_guitar", "drums")]
-    dry_parts = renderer.render_dry_parts(rng, WINDOW_SEC, parts)
-    if has_real_guitar:
-        dry_parts.append(choose_real_guitar(rng, renderer.bank, WINDOW_SEC))
-    clip = mix_parts(rng, renderer.bank, dry_parts)
+    """Render one clip and detect its notes, and yield variants with different equalizers."""
+    clip = mix_parts(rng, renderer.bank, render_players(rng, renderer, choose_key(rng, SCENARIO_WEIGHTS)))
     spectrogram = compute_clip_spectrogram(clip)
     magnitudes = expand_magnitudes(spectrogram.log_magnitudes)
-    if uses_note_network:
-        note_tables = [collect_candidate_notes(detect_notes(spectrogram), spectrogram)] * VARIANT_COUNT
-    else:
-        note_tables = [simulate_detection(rng, clip.parts, WINDOW_SEC) for _ in range(VARIANT_COUNT)]
-    for notes in note_tables:
-        if len(notes) >= MIN_NOTE_COUNT:
-            example = build_example(equalize_spectrogram(rng, magnitudes), notes, clip.parts, has_real_guitar)
-            start = rng.integers(max(0, len(example) - MAX_WINDOW_NOTES) + 1)
-            yield example[start : start + MAX_WINDOW_NOTES].copy()
+    notes = collect_candidate_notes(detect_notes(spectrogram), spectrogram)
+    for _ in range(VARIANT_COUNT if len(notes) >= MIN_NOTE_COUNT else 0):
+        example = build_example(equalize_spectrogram(rng, magnitudes), notes, clip.parts)
+        start = rng.integers(max(0, len(example) - MAX_WINDOW_NOTES) + 1)
+        yield example[start : start + MAX_WINDOW_NOTES].copy()
+
+
+def render_players(rng: Rng, renderer: Renderer, scenario: Scenario | PartScenario) -> list[RenderedPart]:
+    """Render the scenario's parts. A real performance may replace a guitar or the bass of a band."""
+    parts = arrange_parts(rng, renderer.bank, WINDOW_SEC, scenario)
+    real_parts = []
+    if scenario in (Scenario.BAND, Scenario.GUITAR, PartScenario.JAZZ_COMBO):
+        for instruments, probability in ((GUITARS, REAL_GUITAR_PROBABILITY), (BASSES, REAL_BASS_PROBABILITY)):
+            indices = [index for index, part in enumerate(parts) if part.instrument in instruments]
+            if indices and rng.random() < probability:
+                del parts[indices[0]]
+                real_parts.append(render_phrase(rng, renderer.bank, instruments, WINDOW_SEC * RENDER_SAMPLE_RATE).part)
+    return [*real_parts, *renderer.render_dry_parts(rng, WINDOW_SEC, parts)]
 
 
 def equalize_spectrogram(rng: Rng, magnitudes: FloatArray) -> FloatArray:
@@ -66,19 +73,16 @@ def equalize_spectrogram(rng: Rng, magnitudes: FloatArray) -> FloatArray:
     return compress_magnitudes(magnitudes * (10 ** (gains_db / 20)).astype(np.float32)[:, None])
 
 
-def build_example(
-    log_magnitudes: FloatArray, notes: NoteTable, parts: Sequence[RenderedPart], is_last_part_unlabelled: bool
-) -> Example:
+def build_example(log_magnitudes: FloatArray, notes: NoteTable, parts: Sequence[RenderedPart]) -> Example:
+    players, is_played = label_notes(notes, parts)
+    part_indices = np.arange(len(parts))
     example = np.zeros(len(notes), EXAMPLE_DTYPE)
     example["features"] = compute_note_features(log_magnitudes, notes)
     example["notes"] = build_note_input(notes)
-    example["player"], example["is_played"] = label_notes(notes, parts)
-    if is_last_part_unlabelled:
-        example["player"][~example["is_played"]] = len(parts) - 1
-        example["is_played"] = True
+    example["player_bits"] = (is_played | (players[:, None] == part_indices)) @ (1 << part_indices)
+    example["is_played"] = is_played.any(axis=1)
     example["instrument"] = [
-        NO_PLAYER if player == NO_PLAYER else INSTRUMENT_CODES.index(parts[player].instrument)
-        for player in example["player"]
+        NO_PLAYER if player == NO_PLAYER else INSTRUMENT_CODES.index(parts[player].instrument) for player in players
     ]
     return example
 

@@ -8,7 +8,6 @@ from torch import Tensor
 from torch.nn.functional import binary_cross_entropy_with_logits, cross_entropy
 
 from training.parts.examples import EXAMPLE_DTYPE, Example
-from training.parts.labelling import NO_PLAYER
 from training.parts.model import PartModel
 from training.rendering.randomness import Rng
 
@@ -19,6 +18,8 @@ FEATURE_OFFSET_DEVIATION = 0.15
 """An offset that all notes of an example share keeps the network from recognizing a sample library."""
 LABEL_SMOOTHING = 0.05
 AFFINITY_LOSS_WEIGHT = 3
+VALIDITY_LOSS_WEIGHT = 1.5
+TIME_SCALE_DEVIATION = 0.1
 
 Batch = dict[str, Tensor]
 
@@ -37,14 +38,18 @@ def generate_batches(rng: Rng, examples: Sequence[Example]) -> Iterator[Batch]:
         yield {name: torch.from_numpy(rows[name].copy()) for name in EXAMPLE_DTYPE.names or ()}
 
 
+def vary_tempo(notes: Tensor) -> Tensor:
+    time_scales = torch.exp(TIME_SCALE_DEVIATION * torch.randn(len(notes), 1, 1))
+    return torch.cat([time_scales * notes[..., :2], notes[..., 2:]], dim=2)
+
+
 def compute_losses(model: PartModel, batch: Batch) -> dict[str, Tensor]:
-    features, players = batch["features"].float(), batch["player"]
+    features, player_bits = batch["features"].float(), batch["player_bits"]
     features += FEATURE_OFFSET_DEVIATION * torch.randn_like(features[:, :1])
-    instrument_logits, validity_logits, affinities = model(features, batch["notes"])
+    instrument_logits, validity_logits, affinities = model(features, vary_tempo(batch["notes"]))
     is_note = batch["notes"][..., 2] > 0
-    has_player = is_note & (players != NO_PLAYER)
-    is_pair = has_player[:, None] & has_player[:, :, None]
-    is_same_player = is_pair & (players[:, None] == players[:, :, None])
+    has_player = player_bits > 0
+    is_same_player = (player_bits[:, None] & player_bits[:, :, None]) > 0
     # A piano has many more notes than the melody that it accompanies, but is no more important.
     note_weights = has_player * is_same_player.sum(dim=2).clamp(min=4) ** -0.5
     pair_weights = note_weights[:, None] * note_weights[:, :, None]
@@ -56,8 +61,9 @@ def compute_losses(model: PartModel, batch: Batch) -> dict[str, Tensor]:
         label_smoothing=LABEL_SMOOTHING,
     )
     affinity_loss = binary_cross_entropy_with_logits(affinities, is_same_player.float(), pair_weights, reduction="sum")
+    validity_loss = binary_cross_entropy_with_logits(validity_logits[is_note], batch["is_played"][is_note].float())
     return {
         "instrument": instrument_losses @ note_weights.flatten() / note_weights.sum(),
         "affinity": AFFINITY_LOSS_WEIGHT * affinity_loss / pair_weights.sum(),
-        "validity": binary_cross_entropy_with_logits(validity_logits[is_note], batch["is_played"][is_note].float()),
+        "validity": VALIDITY_LOSS_WEIGHT * validity_loss,
     }

@@ -1,5 +1,7 @@
 """A transformer over notes that predicts their instruments, which are false, and which share a player."""
 
+from collections.abc import Sequence
+
 import torch
 from torch import Tensor, nn
 
@@ -7,7 +9,7 @@ from scorelark.analysis.parts.classes import INSTRUMENT_CODES
 from scorelark.analysis.parts.features import FEATURE_COUNT
 
 WIDTH = 96
-LAYER_COUNT = 4
+LAYER_COUNT = 5
 HEAD_COUNT = 4
 PLAYER_EMBEDDING_SIZE = 16
 PAIR_FEATURE_COUNT = 8
@@ -89,12 +91,13 @@ class PartModel(nn.Module):
 
 
 class PartInference(nn.Module):
-    """The exported form of `PartModel`, for one window of notes."""
+    """The exported form, for one window of notes: the mean logits of models that err on different recordings."""
 
-    def __init__(self, model: PartModel) -> None:
+    def __init__(self, models: Sequence[PartModel]) -> None:
         super().__init__()
-        self.model = model
+        self.models = nn.ModuleList(models)
 
     def forward(self, features: Tensor, notes: Tensor) -> tuple[Tensor, Tensor, Tensor]:
-        instrument_logits, validity_logits, affinities = self.model(features[None], notes[None])
-        return instrument_logits[0].log_softmax(dim=1), validity_logits[0], affinities[0]
+        outputs = zip(*(model(features[None], notes[None]) for model in self.models), strict=True)
+        instrument_logits, validity_logits, affinities = (torch.cat(logits).mean(dim=0) for logits in outputs)
+        return instrument_logits.log_softmax(dim=1), validity_logits, affinities

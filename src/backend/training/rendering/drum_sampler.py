@@ -34,6 +34,8 @@ LOW_DRUM_KEYS = (DrumKey.KICK, DrumKey.LOW_TOM, DrumKey.MID_TOM, DrumKey.HIGH_TO
 SUBSTITUTION_PROBABILITY = 0.35
 SYMPATHETIC_NOISE_PROBABILITY = 0.5
 GATED_REVERB_PROBABILITY = 0.2
+SUB_BASS_PROBABILITY = 0.45
+SUB_BASS_HEADROOM_DB = 3
 MAX_LAYER_COUNT = 3
 LOUDNESS_SIZE = RENDER_SAMPLE_RATE // 10
 CHOKE_GAINS = np.geomspace(1, 0.01, RENDER_SAMPLE_RATE // 16, dtype=np.float32)
@@ -73,6 +75,9 @@ def build_layers(rng: Rng, bank: Bank, patch: Patch, level_db: float) -> list[La
     damping_per_sample = draw_log_uniform(rng, 0.05, 1.5 if drum in RINGING_KEYS else 15) / RENDER_SAMPLE_RATE
     response = generate_drum_response(rng, drum)
     sympathetic_noise = generate_sympathetic_noise(rng, drum) * (rng.random() < SYMPATHETIC_NOISE_PROBABILITY)
+    has_sub_bass = drum is DrumKey.KICK and rng.random() < SUB_BASS_PROBABILITY
+    sub_bass = generate_sub_bass(rng) if has_sub_bass else np.zeros(0, np.float32)
+    gain = np.float32(10 ** ((level_db - has_sub_bass * SUB_BASS_HEADROOM_DB) / 20))
 
     def build_layer(sample: Sample) -> Layer:
         source = bank.read_audio(sample.span)
@@ -81,8 +86,10 @@ def build_layers(rng: Rng, bank: Bank, patch: Patch, level_db: float) -> list[La
         samples = interpolate_samples(source, positions) * np.exp(-damping_per_sample * positions)
         samples = np.asarray(signal.convolve(samples, response), np.float32)
         samples /= np.sqrt(np.square(samples[:LOUDNESS_SIZE]).sum() / LOUDNESS_SIZE)
+        samples = np.pad(samples, (0, max(0, len(sub_bass) - len(samples))))
         add_at(samples, sympathetic_noise, 0.004)
-        return Layer(sample.dynamic, samples * np.float32(10 ** (level_db / 20)))
+        add_at(samples, sub_bass, 0)
+        return Layer(sample.dynamic, gain * samples)
 
     return [build_layer(patch.samples[index]) for index in rng.permutation(len(patch.samples))[:MAX_LAYER_COUNT]]
 
@@ -102,6 +109,16 @@ def generate_sympathetic_noise(rng: Rng, drum: DrumKey) -> FloatArray:
         return generate_thump(rng) * draw_log_uniform(rng, 0.1, 0.9)
     buzz = np.convolve(generate_noise_burst(rng, 0.3, rng.uniform(0.03, 0.09)), np.ones(rng.integers(1, 6), np.float32))
     return np.asarray(buzz * draw_log_uniform(rng, 0.3, 5), np.float32)
+
+
+def generate_sub_bass(rng: Rng) -> FloatArray:
+    """Return the falling tone that swells after the beater, as a microphone at a kick's resonant head records it."""
+    times_sec = np.arange(RENDER_SAMPLE_RATE // 2) / RENDER_SAMPLE_RATE
+    frequencies_hz = rng.uniform(38, 62) * (1 + rng.uniform(0.3, 2) * np.exp(-times_sec / rng.uniform(0.008, 0.03)))
+    rise = times_sec / draw_log_uniform(rng, 0.015, 0.065)
+    envelope = (rise * np.exp(1 - rise)) ** rng.uniform(0.7, 2.5)
+    tone = np.sin(2 * np.pi * (frequencies_hz.cumsum() / RENDER_SAMPLE_RATE + rng.random()))
+    return np.asarray(draw_log_uniform(rng, 1, 4) * envelope * tone, np.float32)
 
 
 def generate_noise_burst(rng: Rng, duration_sec: float, time_constant_sec: float) -> FloatArray:

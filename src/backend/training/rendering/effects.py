@@ -20,8 +20,15 @@ CHORUS_PROBABILITIES = {
     "organ": 0.4,
     "electric_piano": 0.25,
     "synthesizer": 0.4,
-    "vocals": 0.1,
 }
+SATURATION_PROBABILITY = 0.35
+DOUBLING_PROBABILITY = 0.2
+ECHO_PROBABILITY = 0.25
+ECHO_DELAY_RANGE_SEC = (0.02, 0.4)
+LEAD_DRIVE_RANGE = (1.5, 30)
+WAH_PROBABILITY = 0.3
+WAH_FREQUENCIES_HZ = (450, 650, 950, 1400, 2000)
+WAH_QUALITY_FACTOR = 3.5
 
 
 def measure_powers(samples: FloatArray) -> Curve:
@@ -39,7 +46,7 @@ def normalize_active_level(samples: FloatArray) -> FloatArray:
 def apply_instrument_effects(rng: Rng, samples: FloatArray, instrument: str) -> FloatArray:
     samples = normalize_active_level(samples)
     if rng.random() < DISTORTION_PROBABILITIES.get(instrument, 0):
-        samples = apply_amplifier(rng, samples, max_drive=12 if instrument == "electric_guitar" else 2)
+        samples = apply_amplifier(rng, samples, (0.4, 12 if instrument == "electric_guitar" else 2))
     if rng.random() < CHORUS_PROBABILITIES.get(instrument, 0):
         samples = apply_chorus(rng, samples)
     if instrument in ("vocals", "bass_guitar", "drums") and rng.random() < 0.4:
@@ -47,10 +54,48 @@ def apply_instrument_effects(rng: Rng, samples: FloatArray, instrument: str) -> 
     return samples
 
 
-def apply_amplifier(rng: Rng, samples: FloatArray, max_drive: float) -> FloatArray:
+def apply_vocal_effects(rng: Rng, samples: FloatArray) -> FloatArray:
+    """Brighten a voice or a lead instrument, and sometimes saturate it, double it or add an echo, as a studio does."""
+    samples = normalize_active_level(samples + draw_log_uniform(rng, 0.3, 8) * (samples - np.roll(samples, 1)))
+    if rng.random() < SATURATION_PROBABILITY:
+        samples = np.tanh(draw_log_uniform(rng, 0.4, 2.5) * samples)
+    if rng.random() < DOUBLING_PROBABILITY:
+        samples = add_second_take(rng, samples)
+    if rng.random() < ECHO_PROBABILITY:
+        delay = round(draw_log_uniform(rng, *ECHO_DELAY_RANGE_SEC) * RENDER_SAMPLE_RATE)
+        samples[delay:] += rng.uniform(0.1, 0.5) * samples[:-delay]
+    return normalize_active_level(samples)
+
+
+def apply_lead_guitar_effects(rng: Rng, samples: FloatArray) -> FloatArray:
+    if rng.random() < WAH_PROBABILITY:
+        samples = apply_wah(rng, samples)
+    return apply_amplifier(rng, samples, LEAD_DRIVE_RANGE)
+
+
+def apply_wah(rng: Rng, samples: FloatArray) -> FloatArray:
+    """Sweep a resonance by fading between fixed ones."""
+    point_count = 2 + int(rng.uniform(2, 7) * len(samples) / RENDER_SAMPLE_RATE)
+    positions = (len(WAH_FREQUENCIES_HZ) - 1) * (1 + np.tanh(generate_curve(rng, len(samples), point_count))) / 2
+    output = 0.1 * samples
+    for index, frequency_hz in enumerate(WAH_FREQUENCIES_HZ):
+        resonator = signal.iirpeak(frequency_hz, WAH_QUALITY_FACTOR, fs=RENDER_SAMPLE_RATE)
+        output += (1 - np.abs(positions - index)).clip(0) * signal.lfilter(*resonator, samples)
+    return output
+
+
+def add_second_take(rng: Rng, samples: FloatArray) -> FloatArray:
+    """Add a copy whose timing, and therefore pitch, wanders."""
+    times_sec = np.arange(len(samples) // CONTROL_HOP_SIZE + 2) * CONTROL_HOP_SEC
+    delays_sec = 0.015 + rng.uniform(0.001, 0.003) * generate_curve(rng, len(times_sec), 2 + int(4 * times_sec[-1]))
+    positions = upsample_curve(RENDER_SAMPLE_RATE * (times_sec - delays_sec))[: len(samples)]
+    return np.asarray(samples + rng.uniform(0.4, 1) * interpolate_samples(samples, positions), np.float32)
+
+
+def apply_amplifier(rng: Rng, samples: FloatArray, drive_range: tuple[float, float]) -> FloatArray:
     """Reduce the bass, clip asymmetrically, and filter as a loudspeaker cabinet does."""
     bass = signal.lfilter([0.06], [1, -0.94], samples).astype(np.float32)
-    driven = draw_log_uniform(rng, 0.4, max_drive) * normalize_active_level(samples - rng.uniform(0, 0.9) * bass)
+    driven = draw_log_uniform(rng, *drive_range) * normalize_active_level(samples - rng.uniform(0, 0.9) * bass)
     bias = rng.uniform(0, 0.4)
     clipped = np.tanh(driven + bias) - np.tanh(bias)
     cabinet = signal.butter(2, [40, rng.uniform(2200, 5500)], "bandpass", fs=RENDER_SAMPLE_RATE, output="sos")

@@ -11,6 +11,8 @@ DURATION_RANGE_SEC = (0.07, 5)
 VELOCITY_RANGE = (22, 127)
 PEDAL_PROBABILITY = 0.58
 MIN_KEY_DOWN_SEC = 0.045
+MAX_SLUR_GAP_SEC = 0.17
+MAX_SLUR_SEMITONES = 7
 
 
 def add_expression(rng: Rng, part: Part) -> Part:
@@ -18,7 +20,7 @@ def add_expression(rng: Rng, part: Part) -> Part:
     if part.has_expression:
         return part
     instrument = INSTRUMENTS[part.instrument]
-    is_monophonic = instrument.max_polyphony <= 2
+    is_monophonic = instrument.max_polyphony <= 2 or part.is_lead
     notes = remove_overlaps(fit_range(part.notes, part.instrument), is_monophonic)
     if part.instrument == "piano":
         return perform_on_piano(rng, notes)
@@ -55,6 +57,8 @@ def perform_on_piano(rng: Rng, notes: Notes) -> Part:
     written_durations_sec = notes["end_sec"] - notes["start_sec"]
     is_melody = find_top_notes(notes)
     vary_velocities(rng, notes, rng.uniform(38, 88))
+    is_attenuated = ~is_melody & (rng.random(len(notes)) < rng.uniform(0, 0.25))
+    notes["velocity"] *= np.where(is_attenuated, rng.uniform(0.5, 0.85, len(notes)), 1)
     notes["velocity"] += rng.uniform(0, 22) * is_melody
     if rng.random() < 0.1:
         roll_chords(rng, notes, rng.uniform(0.01, 0.05))
@@ -99,10 +103,21 @@ def release_keys_early(rng: Rng, notes: Notes, pedal_intervals_sec: Intervals) -
     """Shorten the notes that the pedal holds anyway, in place."""
     held_fractions = (rng.uniform(0.35, 1.2) * rng.lognormal(0, 0.2, len(notes))).clip(max=1)
     durations_sec = (held_fractions * (notes["end_sec"] - notes["start_sec"])).clip(2 * MIN_KEY_DOWN_SEC)
+    is_tapped = ~find_slurred_notes(notes) & (rng.random(len(notes)) < rng.uniform(-0.1, 1.3) - durations_sec / 2)
+    durations_sec[is_tapped] = rng.uniform(0.07, 0.16) * rng.lognormal(0, 0.25, is_tapped.sum())
     for down_sec, up_sec in pedal_intervals_sec:
         ends_sec = np.maximum(notes["start_sec"] + durations_sec, down_sec)
         is_shortened = ends_sec < np.minimum(notes["end_sec"], up_sec)
         notes["end_sec"][is_shortened] = notes["sound_end_sec"][is_shortened] = ends_sec[is_shortened]
+
+
+def find_slurred_notes(notes: Notes) -> np.typing.NDArray[np.bool_]:
+    """Return whether another finger of the same hand can take over from each note, which is not repeated."""
+    is_successor = np.abs(notes["start_sec"] - notes["end_sec"][:, None]) < MAX_SLUR_GAP_SEC
+    is_successor &= notes["start_sec"] > notes["start_sec"][:, None] + MIN_KEY_DOWN_SEC
+    intervals = np.abs(notes["pitch"] - notes["pitch"][:, None])
+    nearest_intervals = np.where(is_successor, intervals, np.inf).min(axis=1)
+    return np.asarray((nearest_intervals > 0) & (nearest_intervals <= MAX_SLUR_SEMITONES))
 
 
 def apply_pedal(notes: Notes, pedal_intervals_sec: Intervals) -> Notes:

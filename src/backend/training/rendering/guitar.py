@@ -7,8 +7,9 @@ import numpy as np
 
 from scorelark.domain.instruments import INSTRUMENTS
 from training.rendering.excerpts import BEATS_PER_MEASURE, Grid
+from training.rendering.expression import VELOCITY_RANGE
 from training.rendering.parts import Notes, Part, create_notes, remove_overlaps
-from training.rendering.randomness import Rng, choose_item, choose_key, draw_log_uniform
+from training.rendering.randomness import Curve, Rng, choose_item, choose_key, draw_log_uniform
 
 
 class Stroke(Enum):
@@ -46,6 +47,7 @@ def generate_accompaniment(rng: Rng, instrument: str, harmony: Notes, grid: Grid
     position = choose_item(rng, (0, 0, int(rng.integers(1, 9))))
     string_interval_sec = draw_log_uniform(rng, 0.002, 0.016)
     ring_sec = rng.uniform(0.08, 0.35) if rng.random() < 0.3 else 3
+    log_gain_deviation = rng.uniform(0.1, 0.24)
     strokes = list(generate_strokes(rng, grid))
     rows = []
     for first_beat in range(0, grid.beat_count, chord_beats):
@@ -58,12 +60,18 @@ def generate_accompaniment(rng: Rng, instrument: str, harmony: Notes, grid: Grid
                 pitches = select_strings(rng, shape, stroke)
                 delays_sec = np.cumsum(string_interval_sec * rng.lognormal(0, 0.5, len(pitches)))
                 starts_sec = grid.get_time_sec(beat) + rng.normal(0, 0.01) + delays_sec - delays_sec.mean()
-                velocity = rng.normal(72 if stroke is Stroke.UP else 88, 9)
-                for start_sec, pitch in zip(starts_sec, pitches, strict=True):
+                velocities = generate_velocities(rng, stroke, len(pitches), log_gain_deviation)
+                for start_sec, pitch, velocity in zip(starts_sec, pitches, velocities, strict=True):
                     held_sec = max(0.07, min(ring_sec * rng.lognormal(0, 0.15), release_sec - start_sec))
                     duration_sec = MUTED_NOTE_SEC if stroke is Stroke.MUTED else held_sec
-                    rows.append((start_sec, start_sec + duration_sec, pitch, rng.normal(velocity, 10)))
+                    rows.append((start_sec, start_sec + duration_sec, pitch, velocity))
     return Part(instrument, remove_overlaps(create_notes(rows), False, rng.uniform(0, 0.035)), has_expression=True)
+
+
+def generate_velocities(rng: Rng, stroke: Stroke, string_count: int, log_gain_deviation: float) -> Curve:
+    """Vary the whole stroke and each string, some of which the pick barely touches."""
+    log_gains = log_gain_deviation * (rng.normal() + rng.normal(size=string_count))
+    return np.asarray(((66 if stroke is Stroke.UP else 86) * np.exp(log_gains)).clip(*VELOCITY_RANGE))
 
 
 def generate_strokes(rng: Rng, grid: Grid) -> Iterator[tuple[float, Stroke]]:

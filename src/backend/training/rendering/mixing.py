@@ -7,7 +7,7 @@ import numpy as np
 from scipy import fft
 
 from scorelark.analysis.inference import FloatArray
-from training.data.bank import RENDER_SAMPLE_RATE, Bank, Recording
+from training.data.bank import BAND, RENDER_SAMPLE_RATE, Bank, Recording
 from training.rendering.effects import (
     ROOM_SEC,
     compute_compressor_gains,
@@ -19,9 +19,11 @@ from training.rendering.effects import (
 from training.rendering.parts import RenderedPart
 from training.rendering.randomness import Rng, choose_item, draw_log_uniform
 
-LEVELS_DB = {"vocals": 4, "bass_guitar": 2, "drums": 3, "string_ensemble": -2, "synthesizer": -1, "organ": -1}
+LEVELS_DB = {"vocals": 4, "bass_guitar": 2, "drums": 3, "string_ensemble": -2, "synthesizer": -1, "organ": -1, BAND: 7}
 LEVEL_DEVIATION_DB = 2.8
 ROOM_PROBABILITY = 0.85
+STUDIO_GAIN_RANGE = (0.08, 0.5)
+HALL_GAIN_RANGE = (0.12, 1.5)
 COMPRESSION_PROBABILITY = 0.3
 CLIPPING_PROBABILITY = 0.08
 
@@ -33,9 +35,12 @@ class RenderedClip:
     parts: tuple[RenderedPart, ...]
 
 
-def mix_parts(rng: Rng, bank: Bank, parts: Sequence[RenderedPart]) -> RenderedClip:
-    """Balance `parts`, whose levels must be near 1, and record them in one room."""
-    stems = apply_acoustics(rng, parts)
+def mix_parts(
+    rng: Rng, bank: Bank, parts: Sequence[RenderedPart], room_gain_range: tuple[float, float] | None = None
+) -> RenderedClip:
+    """Balance `parts`, whose levels must be near 1, and record them in one room. By default, a band's is drier."""
+    has_drums = any(part.instrument in ("drums", BAND) for part in parts)
+    stems = apply_acoustics(rng, parts, room_gain_range or (STUDIO_GAIN_RANGE if has_drums else HALL_GAIN_RANGE))
     if rng.random() < COMPRESSION_PROBABILITY:
         stems *= compute_compressor_gains(rng, stems.sum(axis=0))
     if rng.random() < CLIPPING_PROBABILITY:
@@ -50,13 +55,12 @@ def mix_parts(rng: Rng, bank: Bank, parts: Sequence[RenderedPart]) -> RenderedCl
     )
 
 
-def apply_acoustics(rng: Rng, parts: Sequence[RenderedPart]) -> FloatArray:
+def apply_acoustics(rng: Rng, parts: Sequence[RenderedPart], room_gain_range: tuple[float, float]) -> FloatArray:
     """Return shape (part, sample), with each part's level, equalizer and reverberation applied."""
     sample_count = len(parts[0].samples)
     fft_size = fft.next_fast_len(sample_count + int(ROOM_SEC * RENDER_SAMPLE_RATE), real=True)
     room = fft.rfft(generate_room_response(rng), fft_size)
-    has_drums = any(part.instrument == "drums" for part in parts)
-    room_gain = draw_log_uniform(rng, *((0.08, 0.5) if has_drums else (0.12, 1.5))) * (rng.random() < ROOM_PROBABILITY)
+    room_gain = draw_log_uniform(rng, *room_gain_range) * (rng.random() < ROOM_PROBABILITY)
     microphone = generate_microphone(rng)
     stems = []
     for part in parts:

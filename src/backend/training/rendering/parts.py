@@ -29,6 +29,8 @@ class Part:
     has_expression: bool = False
     """Whether `notes` already have a player's timing, articulation and dynamics."""
     pedal_intervals_sec: Intervals = ()
+    is_lead: bool = False
+    """Whether an instrument plays a band's melody with a singer's bends, vibrato and studio effects."""
 
 
 @dataclass(frozen=True)

@@ -4,9 +4,10 @@ from collections.abc import Sequence
 from dataclasses import replace
 from pathlib import Path
 
+from scorelark.analysis.inference import FloatArray
 from training.data.bank import RENDER_SAMPLE_RATE, Bank, Split
 from training.rendering.drum_sampler import render_drum_part
-from training.rendering.effects import apply_instrument_effects
+from training.rendering.effects import apply_instrument_effects, apply_lead_guitar_effects, apply_vocal_effects
 from training.rendering.expression import add_expression
 from training.rendering.mixing import RenderedClip, mix_parts
 from training.rendering.parts import Part, RenderedPart
@@ -15,7 +16,8 @@ from training.rendering.sampler import Sampler, choose_patch
 from training.rendering.scenarios import Scenario, arrange_scenario, arrange_solo
 from training.rendering.singing import render_singing
 
-REAL_SINGING_PROBABILITY = 0.55
+REAL_SINGING_PROBABILITY = 0.78
+LEAD_EFFECT_PROBABILITY = 0.5
 TUNING_DEVIATION_SEMITONES = 0.05
 """The error that remains after the engine's tuning estimate."""
 HIGHEST_MEAN_VOCAL_PITCH = (58, 74)
@@ -42,6 +44,7 @@ class Renderer:
         sample_count = round(duration_sec * RENDER_SAMPLE_RATE)
         tuning_semitones = rng.normal(0, TUNING_DEVIATION_SEMITONES)
         singer_count = sum(part.instrument == "vocals" for part in parts)
+        has_drums = any(part.instrument == "drums" for part in parts)
         rendered_parts = []
         for part in parts:
             if part.instrument == "drums":
@@ -50,11 +53,22 @@ class Renderer:
                 rendered = render_singing(rng, self.bank, sample_count, collect_pitch_classes(parts))
             else:
                 performed = add_expression(rng, choose_vocal_octave(rng, part) if part.instrument == "vocals" else part)
-                sampler = Sampler(rng, self.bank, choose_patch(rng, self.bank, performed), tuning_semitones)
+                sampler = Sampler(
+                    rng, self.bank, choose_patch(rng, self.bank, performed), tuning_semitones, part.is_lead
+                )
                 rendered = sampler.render_part(performed, sample_count)
-            samples = apply_instrument_effects(rng, rendered.samples, part.instrument)
-            rendered_parts.append(replace(rendered, samples=samples))
+            rendered_parts.append(replace(rendered, samples=apply_part_effects(rng, rendered.samples, part, has_drums)))
         return rendered_parts
+
+
+def apply_part_effects(rng: Rng, samples: FloatArray, part: Part, has_drums: bool) -> FloatArray:
+    if part.is_lead and part.instrument == "electric_guitar":
+        samples = apply_lead_guitar_effects(rng, samples)
+    else:
+        samples = apply_instrument_effects(rng, samples, part.instrument)
+    if (has_drums and part.instrument == "vocals") or (part.is_lead and rng.random() < LEAD_EFFECT_PROBABILITY):
+        return apply_vocal_effects(rng, samples)
+    return samples
 
 
 def collect_pitch_classes(parts: Sequence[Part]) -> set[int]:

@@ -50,6 +50,8 @@ TECHNIQUES = {
     Family.BRASS: Technique(0.1, 0.1, 0.8, 0.2),
     Family.VOICE: Technique(0.8, 0.16, 1, 0.9),
 }
+LEAD_TECHNIQUE = Technique(0.45, 0.12, 1, 0.3)
+LEAD_GUITAR_TECHNIQUE = Technique(0.9, 0.13, 1, 0.7)
 
 
 @dataclass(frozen=True)
@@ -80,22 +82,27 @@ def choose_patch(rng: Rng, bank: Bank, part: Part) -> Patch:
 class Sampler:
     """One player: a patch, and habits that are drawn once and hold for all notes."""
 
-    def __init__(self, rng: Rng, bank: Bank, patch: Patch, tuning_semitones: float) -> None:
+    def __init__(self, rng: Rng, bank: Bank, patch: Patch, tuning_semitones: float, is_lead: bool) -> None:
         self.rng, self.bank, self.patch = rng, bank, patch
         instrument = INSTRUMENTS[patch.instrument]
         self.technique = Technique() if instrument.staff_count > 1 else TECHNIQUES[instrument.family]
         if patch.is_decaying and instrument.family is Family.STRINGS:
             self.technique = Technique(intonation_semitones=self.technique.intonation_semitones)
         self.is_voice = instrument.family is Family.VOICE
+        self.has_vocal_inflections = self.is_voice or is_lead
+        if is_lead:
+            self.technique = LEAD_GUITAR_TECHNIQUE if instrument.family is Family.GUITAR else LEAD_TECHNIQUE
         self.is_breathed_or_bowed = not patch.is_decaying and instrument.max_polyphony <= 2
         self.tuning_semitones = tuning_semitones + rng.normal(0, 0.6 * self.technique.intonation_semitones)
         self.vibrato_semitones = self.technique.max_vibrato_semitones * max(0, rng.uniform(-0.3, 1))
         self.release_sec = draw_log_uniform(rng, 0.008, 0.05)
         self.formant_shift_semitones = rng.normal(0, 1.3)
         self.comb_gain = rng.uniform(0.1, 0.75)
-        self.damping_per_sec = draw_log_uniform(rng, 0.02, 4) if instrument.is_tab_capable else 0
+        self.damping_per_sec = draw_log_uniform(rng, 0.02, 4) if instrument.is_tab_capable and not is_lead else 0
         self.open_pitches = instrument.tuning
-        self.ornament_probability = max(0, rng.uniform(-0.15, 0.3)) * (instrument.is_tab_capable or self.is_voice)
+        self.ornament_probability = max(0, rng.uniform(-0.15, 0.3)) * (
+            instrument.is_tab_capable or self.has_vocal_inflections
+        )
         self.sample_pitches = np.array([sample.pitch for sample in patch.samples])
         self.sample_dynamics = np.array([sample.dynamic for sample in patch.samples])
 
@@ -198,11 +205,11 @@ class Sampler:
         if self.vibrato_semitones:
             phases = 2 * np.pi * (rng.uniform(4.5, 7) * times_sec + rng.random())
             pitches += self.vibrato_semitones * np.sin(phases) * (times_sec / rng.uniform(0.03, 0.5)).clip(0, 1)
-        if self.is_breathed_or_bowed:
+        if self.is_breathed_or_bowed or self.has_vocal_inflections:
             drift = generate_curve(rng, len(times_sec), 2 + int(8 * times_sec[-1]))
-            pitches += (0.8 if self.is_voice else 0.3) * intonation * drift
+            pitches += (0.8 if self.has_vocal_inflections else 0.3) * intonation * drift
             if not note.is_legato and (self.is_voice or rng.random() < 0.4):
-                scoop = rng.normal(-0.7, 0.9) if self.is_voice else rng.normal(-0.1, 0.35)
+                scoop = rng.normal(-0.7, 0.9) if self.has_vocal_inflections else rng.normal(-0.1, 0.35)
                 pitches += scoop * np.exp((times_sec[0] - times_sec) / rng.uniform(0.02, 0.07))
         if note.glide_in_semitones or note.glide_out_semitones:
             glide_sec = min(rng.uniform(0.012, 0.045), note.duration_sec / 5)

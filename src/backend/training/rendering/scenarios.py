@@ -1,6 +1,7 @@
 """The kinds of ensemble that the renderer simulates: which instruments play which notes."""
 
 from collections.abc import Callable, Sequence
+from dataclasses import replace
 from enum import StrEnum
 
 import numpy as np
@@ -38,6 +39,7 @@ MELODIC = STRINGS | WOODWINDS | RARE_WINDS | BRASS
 FRETTED: Weights = {"acoustic_guitar": 11, "electric_guitar": 5, "ukulele": 0.7, "mandolin": 0.5, "banjo": 0.5}
 BASSES: Weights = {"bass_guitar": 7, "double_bass": 1}
 BAND_GUITARS = FRETTED | {"electric_guitar": 20}
+LEAD_INSTRUMENTS = MELODIC | {"electric_guitar": 45, "synthesizer": 6, "alto_saxophone": 5, "tenor_saxophone": 5}
 KEYBOARDS: Weights = dict.fromkeys(
     ("electric_piano", "organ", "accordion", "harp", "vibraphone", "synthesizer", "string_ensemble"), 1
 )
@@ -56,6 +58,7 @@ CHAMBER_CORPORA: Weights = {"openscore_string_quartets": 2, "openscore_orchestra
 KEYBOARD_CORPORA: Weights = {"openscore_lieder": 6, "openscore_string_quartets": 3, **BAND_CORPORA}
 MELODY_CORPORA: Weights = {"lead_sheets": 1, "openscore_lieder": 1, "openscore_string_quartets": 1.5}
 PASSAGEWORK_PROBABILITY = 0.33
+LEAD_STYLE_PROBABILITY = 0.75
 MAX_KEYBOARD_TRACK_COUNT = 4
 MAX_BAND_TRACK_COUNT = 7
 MAX_MEAN_BASS_PITCH = 47
@@ -126,8 +129,9 @@ def arrange_band(rng: Rng, bank: Bank, duration_sec: float) -> Excerpt:
     tracks = [track for track in tracks if track.instrument not in BASSES]
     if tracks:
         melody = tracks.pop(int(np.argmax([measure_melody_likeness(track.notes) for track in tracks])))
-        instruments = {"vocals": 1.0} if rng.random() < 0.65 else MELODIC | {"electric_guitar": 10, "synthesizer": 4}
-        parts.append(assign_instrument(rng, melody.notes, instruments))
+        instruments = {"vocals": 1.0} if rng.random() < 0.6 else LEAD_INSTRUMENTS
+        lead = assign_instrument(rng, melody.notes, instruments)
+        parts.append(replace(lead, is_lead=lead.instrument != "vocals" and rng.random() < LEAD_STYLE_PROBABILITY))
     guitar_count = choose_item(rng, (0, 1, 2), (4, 5, 1))
     parts += [
         generate_accompaniment(rng, choose_key(rng, BAND_GUITARS), harmony, excerpt.grid) for _ in range(guitar_count)

@@ -1,23 +1,30 @@
 """Excerpts of real singing, retuned towards the accompaniment's pitches."""
 
+from dataclasses import replace
+
 import numpy as np
 
 from training.data.bank import RENDER_SAMPLE_RATE, Bank
+from training.rendering.effects import apply_instrument_effects, apply_vocal_effects
 from training.rendering.parts import RenderedPart, create_notes
+from training.rendering.phrases import choose_recording
 from training.rendering.playback import CONTROL_HOP_SEC, CONTROL_HOP_SIZE, interpolate_samples, upsample_curve
-from training.rendering.randomness import Curve, Rng, choose_item
+from training.rendering.randomness import Curve, Rng
 
 TRANSPOSITION_RANGE_SEMITONES = (-2, 6)
 MAX_PLAYBACK_RATE = 1.6
+MAX_LEADING_REST_SEC = 1
 OUT_OF_KEY_COST_SEMITONES = 0.6
 
 
 def render_singing(rng: Rng, bank: Bank, sample_count: int, pitch_classes: set[int]) -> RenderedPart:
     """Play an excerpt at a rate that varies from note to note, so that each is near a semitone, in key if possible."""
-    recording = choose_item(rng, bank.singing)
+    recording = choose_recording(rng, bank.singing)
     start, stop = recording.span
     source_size = int(MAX_PLAYBACK_RATE * sample_count)
-    offset = int(rng.integers(max(1, stop - start - sample_count)))
+    first_offset = int(max(0, recording.notes[0][0] - MAX_LEADING_REST_SEC) * RENDER_SAMPLE_RATE)
+    last_offset = int(recording.notes[-1][1] * RENDER_SAMPLE_RATE) - sample_count
+    offset = int(rng.integers(first_offset, max(first_offset, last_offset) + 1))
     source = np.append(bank.read_audio((start + offset, min(stop, start + offset + source_size))), np.float32(0))
     labels = np.array(recording.notes)
     bounds_sec, sung_pitches = labels[:, :2] - offset / RENDER_SAMPLE_RATE, labels[:, 2]
@@ -39,6 +46,13 @@ def render_singing(rng: Rng, bank: Bank, sample_count: int, pitch_classes: set[i
         if end_sec > 0 and start_sec < sample_count / RENDER_SAMPLE_RATE
     ]
     return RenderedPart("vocals", create_notes(rows), samples)
+
+
+def render_band_singer(rng: Rng, bank: Bank, band: RenderedPart) -> RenderedPart:
+    """Return a produced vocal in the key of the real `band`."""
+    singer = render_singing(rng, bank, len(band.samples), set((band.notes["pitch"] % 12).tolist()))
+    samples = apply_instrument_effects(rng, singer.samples, singer.instrument)
+    return replace(singer, samples=apply_vocal_effects(rng, samples))
 
 
 def find_nearest_pitches(sung_pitches: Curve, pitch_classes: set[int]) -> np.typing.NDArray[np.int64]:

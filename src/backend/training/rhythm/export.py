@@ -9,6 +9,7 @@ from torch import nn
 from scorelark.analysis.inference import WEIGHTS_DIRECTORY
 from training.checkpoints import load_weights
 from training.export import verify_outputs
+from training.options import EXISTING_FILE
 from training.rhythm.recipes import RECIPES
 
 EXAMPLE_LENGTH, VERIFICATION_LENGTH = 37, 50
@@ -25,7 +26,7 @@ class UnbatchedModel(nn.Module):
 
 @click.command()
 @click.argument("network", type=click.Choice(RECIPES))
-@click.argument("checkpoint_file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
+@click.argument("checkpoint_file", type=EXISTING_FILE)
 @click.option("--output-directory", type=click.Path(file_okay=False, path_type=Path), default=WEIGHTS_DIRECTORY)
 def export_model(network: str, checkpoint_file: Path, output_directory: Path) -> None:
     """Write CHECKPOINT_FILE as NETWORK.onnx, by default over the engine's."""

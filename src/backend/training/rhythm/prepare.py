@@ -10,6 +10,7 @@ import numpy as np
 
 from training.data.bank import Split
 from training.data.pieces import GAME_ARCHIVE_PREFIXES, read_scores
+from training.options import EXISTING_DIRECTORY
 from training.rhythm.composing.composer import compose_piece
 from training.rhythm.corpus import get_corpus_file, save_pieces
 from training.rhythm.midi_reading import convert_score_to_piece
@@ -22,7 +23,7 @@ GENERATED_PIECE_COUNTS = {Split.TRAIN: 6000, Split.VALIDATION: 200}
 
 
 @click.command()
-@click.argument("material_directory", type=click.Path(exists=True, file_okay=False, path_type=Path))
+@click.argument("material_directory", type=EXISTING_DIRECTORY)
 @click.argument("data_directory", type=click.Path(file_okay=False, path_type=Path))
 def prepare_data(material_directory: Path, data_directory: Path) -> None:
     """Label the MIDI archives of MATERIAL_DIRECTORY, generate popular music, and write both to DATA_DIRECTORY."""

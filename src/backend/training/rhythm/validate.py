@@ -20,6 +20,7 @@ from scorelark.analysis.rhythm.note_array import RealArray
 from scorelark.domain.chord_symbols import QUALITY_INTERVALS, parse_chord_symbol
 from scorelark.domain.pitch import get_pitch_class
 from training.data.bank import Split
+from training.options import EXISTING_DIRECTORY
 from training.rhythm.corpus import draw_pieces
 from training.rhythm.piece import UNLABELLED
 from training.rhythm.simulation import Simulation, simulate_transcription
@@ -33,7 +34,7 @@ CORPUS_WEIGHTS_BY_GROUP = {
 
 
 @click.command()
-@click.argument("data_directory", type=click.Path(exists=True, file_okay=False, path_type=Path))
+@click.argument("data_directory", type=EXISTING_DIRECTORY)
 @click.option("--clip-count", type=click.IntRange(1), default=80, show_default=True, help="Clips in each group.")
 def validate_analysis(data_directory: Path, clip_count: int) -> None:
     """Print the mean scores of the bundled networks on the validation split of DATA_DIRECTORY."""

@@ -1,10 +1,10 @@
 """`python -m training.stems train` and `python -m training.stems export`."""
 
+from functools import partial
 from pathlib import Path
 from typing import Any
 
 import click
-import numpy as np
 import torch
 
 from scorelark.analysis.inference import WEIGHTS_DIRECTORY
@@ -13,9 +13,9 @@ from scorelark.analysis.stems.masks import NETWORK_NAME
 from scorelark.analysis.stems.transform import BAND_COUNT
 from training.checkpoints import load_weights
 from training.data.bank import Split
-from training.data.prepare import EXISTING_DIRECTORY
 from training.export import export_network
 from training.loop import TrainingSettings, add_training_options, train_network
+from training.options import EXISTING_DIRECTORY, EXISTING_FILE
 from training.rendering.renderer import Renderer
 from training.stems.examples import FRAME_COUNT, generate_batches
 from training.stems.loss import compute_losses
@@ -29,17 +29,15 @@ def main() -> None:
 
 @main.command("train")
 @click.argument("data_directory", type=EXISTING_DIRECTORY)
-@click.option("--seed", default=0, show_default=True)
 @add_training_options
-def train_stem_network(data_directory: Path, seed: int, **settings: Any) -> None:
+def train_stem_network(data_directory: Path, **settings: Any) -> None:
     """Train on clips that are rendered from DATA_DIRECTORY."""
-    torch.manual_seed(seed)
-    batches = generate_batches(np.random.default_rng(seed), Renderer(data_directory, Split.TRAIN))
-    train_network(StemModel(), batches, compute_losses, TrainingSettings(**settings))
+    renderer = Renderer(data_directory, Split.TRAIN)
+    train_network(StemModel, partial(generate_batches, renderer=renderer), compute_losses, TrainingSettings(**settings))
 
 
 @main.command("export")
-@click.argument("checkpoint_file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
+@click.argument("checkpoint_file", type=EXISTING_FILE)
 @click.option("--output-directory", type=EXISTING_DIRECTORY, default=WEIGHTS_DIRECTORY)
 def export_stem_network(checkpoint_file: Path, output_directory: Path) -> None:
     """Export CHECKPOINT_FILE, by default as the engine's network."""

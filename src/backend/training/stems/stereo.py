@@ -7,15 +7,15 @@ from scorelark.analysis.stems.groups import StemGroup
 from scorelark.analysis.stems.transform import ANALYZED_BIN_COUNT, BIN_FREQUENCIES_HZ
 from training.rendering.randomness import Rng, draw_log_uniform, generate_curve
 
-CENTERED_PROBABILITIES = {StemGroup.VOCALS: 0.8, StemGroup.BASS: 0.8, StemGroup.OTHER: 0.25, StemGroup.DRUMS: 0.8}
+CENTERED_PROBABILITIES = {StemGroup.VOCALS: 0.8, StemGroup.BASS: 0.8, StemGroup.OTHER: 0.35, StemGroup.DRUMS: 0.7}
 DIFFUSE_PROBABILITIES = {StemGroup.VOCALS: 0.75, StemGroup.BASS: 0.3, StemGroup.OTHER: 0.7, StemGroup.DRUMS: 0.9}
 PAN_RANGE = (0.06, 1.0)
 """The side channel's amplitude relative to the mid channel's; 1 is hard left or right."""
 DIFFUSE_GAIN_RANGE = (0.02, 0.4)
 WIDE_GAIN_RANGE = (0.4, 1.0)
-WIDE_PROBABILITY = 0.2
-"""Of an accompanying instrument that is double-tracked or recorded with a pair of microphones."""
-MONO_BASS_RANGE_HZ = (40, 500)
+WIDE_PROBABILITIES = {StemGroup.VOCALS: 0.1, StemGroup.BASS: 0.04, StemGroup.OTHER: 0.2, StemGroup.DRUMS: 0.18}
+"""Of a source that is double-tracked or recorded with a pair of microphones."""
+MONO_BASS_RANGE_HZ = (20, 500)
 MAX_DIFFUSE_DELAY_FRAMES = 3
 
 ChannelSpectrum = NDArray[np.complex64]
@@ -32,7 +32,7 @@ def generate_side_channel(rng: Rng, mid: ChannelSpectrum, group: StemGroup) -> C
     if group is StemGroup.DRUMS:
         # Each piece of the kit has its own position, and its own frequencies.
         pans += diffuse_gain * high_pass * generate_curve(rng, ANALYZED_BIN_COUNT, 40)
-    elif group is StemGroup.OTHER and rng.random() < WIDE_PROBABILITY:
+    if rng.random() < WIDE_PROBABILITIES[group]:
         diffuse_gain, delay = rng.uniform(*WIDE_GAIN_RANGE), 0
         pans *= 1 - diffuse_gain
     phases = np.cumsum(rng.normal(0, 1.2, ANALYZED_BIN_COUNT))

@@ -12,7 +12,7 @@ from scorelark.analysis.spectrogram import compress_magnitudes
 from scorelark.audio.samples import StereoSamples, downmix_to_mono
 from scorelark.domain.performance import PerformedNote
 
-WINDOW_FRAMES = 320
+WINDOW_FRAMES = 352
 MARGIN_FRAMES = 48
 MIN_KIT_CONFIDENCE = 0.8
 MIN_KIT_HIT_COUNT = 8

@@ -3,9 +3,7 @@
 from collections.abc import Sequence
 
 import numpy as np
-from scipy.special import logit
 
-from scorelark.analysis.notes.decoding import MIN_CONFIDENCE
 from scorelark.analysis.parts.classes import is_melodic
 from scorelark.analysis.parts.clustering import compute_note_affinities
 from scorelark.analysis.parts.constraints import PlayerConstraints
@@ -23,8 +21,7 @@ from scorelark.domain.instruments import INSTRUMENTS
 
 UNASSIGNED = -1
 BEAM_WIDTH = 16
-MAX_NOTE_CONFIDENCE = 0.98
-MIN_REPETITION_LOGIT = 1.0
+MIN_REPETITION_LOGIT = 0.0
 MAX_TIE_GAP_SEC = 0.01
 
 # Scores are log odds against leaving the note out.
@@ -33,7 +30,6 @@ FREE_LINE_BONUS = 0.8
 """A note is missed more in a melody than in a chord, so a line that is free to play it wins a close decision."""
 DURATION_WEIGHT = 0.5
 REFERENCE_DURATION_SEC = 0.25
-VALIDITY_WEIGHT = 0.6
 AFFINITY_WEIGHT = 0.6
 OUT_OF_RANGE_COST = 3.0
 DOUBLE_STOP_COST = 4.0
@@ -66,17 +62,11 @@ def assign_notes(evidence: NoteEvidence, players: Sequence[Player], constraints:
     ]
 
 
-def compute_note_logits(evidence: NoteEvidence) -> RealArray:
-    """Return the log odds that each note was played, according to the note network and the part network."""
-    onset_logits = logit(evidence.notes["confidence"].clip(max=MAX_NOTE_CONFIDENCE))
-    return np.asarray(onset_logits + VALIDITY_WEIGHT * evidence.validity_logits)
-
-
 def join_fragments(evidence: NoteEvidence, labels: IndexArray, player_index: int) -> NoteTable:
     """Return a line's notes, each extended over its doubtful repetitions, which other players' attacks cause."""
     notes = evidence.notes.copy()
     is_kept = labels == player_index
-    is_doubtful = (labels == UNASSIGNED) | (is_kept & (compute_note_logits(evidence) < MIN_REPETITION_LOGIT))
+    is_doubtful = (labels == UNASSIGNED) | (is_kept & (evidence.validity_logits < MIN_REPETITION_LOGIT))
     previous_index = None
     for index in np.flatnonzero(is_kept | is_doubtful).tolist():
         if previous_index is not None and is_doubtful[index] and is_continuation(notes[previous_index], notes[index]):
@@ -98,10 +88,10 @@ def score_assignments(evidence: NoteEvidence, players: Sequence[Player], constra
     notes = evidence.notes
     affinities = compute_note_affinities(evidence, [player.note_indices for player in players])
     scores = AFFINITY_WEIGHT * (affinities - affinities.max(axis=1, keepdims=True))
-    note_scores = MELODIC_NOTE_BONUS + compute_note_logits(evidence)
+    note_scores = MELODIC_NOTE_BONUS + evidence.validity_logits
     note_scores += DURATION_WEIGHT * np.log(get_durations_sec(notes) / REFERENCE_DURATION_SEC)
-    # No line supports or contradicts a polyphonic instrument's note, so the note network's decision stands.
-    polyphonic_note_scores = np.where(notes["confidence"] >= MIN_CONFIDENCE, note_scores.clip(min=0), -np.inf)
+    # No line supports or contradicts a polyphonic instrument's note, so its validity alone decides.
+    polyphonic_note_scores = np.where(evidence.validity_logits >= 0, note_scores.clip(min=0), -np.inf)
     for player_scores, player in zip(scores.T, players, strict=True):
         pitch_range = constraints.get_pitch_range(player.instrument)
         pitches = notes["pitch"] + find_octave_shift(notes[player.note_indices], pitch_range)

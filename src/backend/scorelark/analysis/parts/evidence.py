@@ -39,6 +39,9 @@ class NoteEvidence:
         class_probabilities = np.exp(self.log_probabilities) @ IS_SAME_TIMBRE_CLASS / IS_SAME_TIMBRE_CLASS.sum(axis=0)
         return np.asarray(np.sqrt(class_probabilities / class_probabilities.sum(axis=1, keepdims=True)))
 
+    def get_probabilities(self, instrument_code: str) -> RealArray:
+        return np.exp(self.log_probabilities[:, INSTRUMENT_CODES.index(instrument_code)])
+
     def select_notes(self, indices: IndexArray) -> "NoteEvidence":
         return NoteEvidence(
             self.notes[indices],

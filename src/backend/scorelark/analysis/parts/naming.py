@@ -16,7 +16,7 @@ from scorelark.analysis.parts.registers import compute_register_penalties
 MAX_WEIGHTED_DURATION_SEC = 0.6
 OUT_OF_RANGE_PENALTY = 12
 POLYPHONY_PENALTY = 1.0
-COMMON_INSTRUMENTS = ("piano", "acoustic_guitar", "electric_guitar")
+COMMON_INSTRUMENTS = ("piano", "acoustic_guitar", "bass_guitar")
 COMMON_INSTRUMENT_BONUS = 0.7
 """They are more frequent in users' recordings than in the training data, where every instrument needs examples."""
 NAMED_INSTRUMENT_BONUS = 3.0

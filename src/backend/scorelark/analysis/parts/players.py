@@ -30,6 +30,8 @@ MIN_SPLIT_NOTE_COUNT = 12
 SPLIT_NEIGHBOUR_COUNT = 8
 MAX_ALTERNATING_CONCURRENCY = 0.25
 MIN_ALTERNATING_TIMBRE_SIMILARITY = 0.7
+MIN_SHARED_GUITAR_AFFINITY = -2
+"""One guitar's registers can form two clusters, but the network separates two guitarists more clearly."""
 
 
 @dataclass(frozen=True)
@@ -127,7 +129,9 @@ def find_same_player_pair(
     concurrency = measure_concurrency([evidence.notes[cluster] for cluster in clusters])
     np.fill_diagonal(concurrency, 0)
     is_alternating = np.maximum(concurrency, concurrency.T) < MAX_ALTERNATING_CONCURRENCY
-    is_similar = build_linkage(evidence, clusters).compute_timbre_similarities() > MIN_ALTERNATING_TIMBRE_SIMILARITY
+    linkage = build_linkage(evidence, clusters)
+    affinities = linkage.compute_affinities()
+    is_similar = linkage.compute_timbre_similarities() > MIN_ALTERNATING_TIMBRE_SIMILARITY
     # Where only one line sounds at a time, it is the named player's, whatever its timbre is taken for.
     is_named_solo = is_alternating.all() and not constraints.selects_unnamed_players
     for pair in permutations(range(len(players)), 2):
@@ -136,16 +140,16 @@ def find_same_player_pair(
             continue
         if is_alternating[pair] and (is_similar[pair] or is_named_solo):
             return pair
-        if can_share_instrument(first, second, constraints):
+        if can_share_instrument(first, second, affinities[pair], constraints):
             return pair
     return None
 
 
-def can_share_instrument(first: Player, second: Player, constraints: PlayerConstraints) -> bool:
+def can_share_instrument(first: Player, second: Player, affinity: float, constraints: PlayerConstraints) -> bool:
     """Return whether two simultaneous clusters are likelier one instrument than two of a kind."""
     if get_stem_group(first.instrument) is get_stem_group(second.instrument) is StemGroup.BASS:
         return True
     timbre_class = get_timbre_class(first.instrument)
     if is_melodic(first.instrument) or timbre_class != get_timbre_class(second.instrument):
         return False
-    return timbre_class != "guitar" or not constraints.selects_unnamed_players
+    return timbre_class != "guitar" or affinity > MIN_SHARED_GUITAR_AFFINITY or not constraints.selects_unnamed_players

@@ -45,7 +45,7 @@ def track_pitch(samples: FloatArray) -> PitchResult:
     return PitchResult(np.arange(frame_count) / FRAME_RATE, pitch_hz, confidence, loudness_db)
 
 
-def convert_hz_to_pitch(frequencies_hz: NDArray[np.floating]) -> NDArray[np.floating]:
+def convert_hz_to_pitch(frequencies_hz: NDArray[np.floating] | float) -> NDArray[np.floating]:
     return np.asarray(A4_PITCH + 12 * np.log2(frequencies_hz / A4_HZ))
 
 

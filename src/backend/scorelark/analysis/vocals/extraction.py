@@ -8,7 +8,6 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 import numpy as np
-from swift_f0 import PitchResult
 
 from scorelark.analysis.parts.building import UNNUMBERED_PART_ID, build_playable_part
 from scorelark.analysis.parts.confidence import MIN_PART_CONFIDENCE
@@ -17,23 +16,22 @@ from scorelark.analysis.parts.evidence import NoteEvidence
 from scorelark.analysis.parts.note_table import build_note_table, build_performed_notes, measure_polyphonic_fraction
 from scorelark.analysis.parts.players import MAX_LINE_POLYPHONIC_FRACTION, Player, find_players
 from scorelark.analysis.stems.masks import GroupMasks, predict_group_masks
+from scorelark.analysis.vocals.activations import compute_vocal_activations
 from scorelark.analysis.vocals.contour import CONTOUR_SAMPLE_RATE, track_pitch
-from scorelark.analysis.vocals.segmentation import segment_contour
+from scorelark.analysis.vocals.segmentation import segment_solo, segment_stem
 from scorelark.analysis.vocals.singer import (
     VOCALS,
     SungLine,
-    get_vocal_probabilities,
     predict_singer_confidence,
     read_sung_line,
 )
 from scorelark.audio.samples import StereoSamples, downmix_to_mono
-from scorelark.domain.performance import PerformedPart
+from scorelark.domain.performance import PerformedNote, PerformedPart
 
 MIN_NAMED_SINGER_CONFIDENCE = 0.02
 MIN_PHRASE_VOCAL_PROBABILITY = 0.05
 PHRASE_NOTE_COUNT = 48
-MIN_SOLO_TUNING_SEMITONES = 1 / 3
-"""An unaccompanied singer drifts, so the nearest semitone is a better guess than a smaller tuning correction."""
+MAX_ACCOMPANIMENT_VOCAL_PROBABILITY = 0.5
 
 
 @dataclass(frozen=True)
@@ -59,7 +57,7 @@ def extract_lead_vocal(
         return VocalExtraction(evidence, players)
     if is_named and not drum_parts and is_single_line(evidence, players):
         contour = track_pitch(downmix_to_mono(samples, CONTOUR_SAMPLE_RATE))
-        vocal_parts = build_vocal_parts(contour, 1, tuning_semitones, is_accompanied=False)
+        vocal_parts = build_vocal_parts(segment_solo(contour), confidence=1)
         return VocalExtraction(evidence, () if vocal_parts else players, vocal_parts)
     group_masks = predict_group_masks(samples, [*build_provisional_parts(evidence, players), *drum_parts])
     sung_line = read_sung_line(samples, group_masks, evidence)
@@ -68,8 +66,12 @@ def extract_lead_vocal(
         confidence = 1
     if confidence >= MIN_PART_CONFIDENCE:
         unsung_evidence, accompanists = find_accompaniment(evidence, sung_line, constraints)
-        is_accompanied = bool(accompanists or drum_parts)
-        if vocal_parts := build_vocal_parts(sung_line.contour, confidence, tuning_semitones, is_accompanied):
+        if accompanists or drum_parts:
+            activations = compute_vocal_activations(sung_line.stem, sung_line.contour)
+            notes = segment_stem(sung_line.contour, activations, tuning_semitones)
+        else:
+            notes = segment_solo(sung_line.contour)
+        if vocal_parts := build_vocal_parts(notes, confidence):
             return VocalExtraction(unsung_evidence, accompanists, vocal_parts, group_masks)
     if not is_named and any(player.instrument == VOCALS for player in players):
         players = find_players(evidence, constraints.forbid_instrument(VOCALS), has_other_parts=bool(drum_parts))
@@ -93,7 +95,7 @@ def is_single_line(evidence: NoteEvidence, players: Sequence[Player]) -> bool:
 
 def has_vocal_phrase(evidence: NoteEvidence) -> bool:
     """Return whether any run of notes sounds enough like a voice to be worth the separation."""
-    phrase_sums = np.convolve(get_vocal_probabilities(evidence), np.ones(PHRASE_NOTE_COUNT))
+    phrase_sums = np.convolve(evidence.get_probabilities(VOCALS), np.ones(PHRASE_NOTE_COUNT))
     return bool(phrase_sums.max() / min(PHRASE_NOTE_COUNT, len(evidence.notes)) >= MIN_PHRASE_VOCAL_PROBABILITY)
 
 
@@ -104,11 +106,7 @@ def build_provisional_parts(evidence: NoteEvidence, players: Sequence[Player]) -
     ]
 
 
-def build_vocal_parts(
-    contour: PitchResult, confidence: float, tuning_semitones: float, is_accompanied: bool
-) -> list[PerformedPart]:
-    is_tuning_needed = is_accompanied or abs(tuning_semitones) >= MIN_SOLO_TUNING_SEMITONES
-    notes = segment_contour(contour, tuning_semitones if is_tuning_needed else 0)
+def build_vocal_parts(notes: Sequence[PerformedNote], confidence: float) -> list[PerformedPart]:
     return [build_playable_part(VOCALS, build_note_table(notes), confidence, PlayerConstraints())] if notes else []
 
 
@@ -116,6 +114,7 @@ def find_accompaniment(
     evidence: NoteEvidence, sung_line: SungLine, constraints: PlayerConstraints
 ) -> tuple[NoteEvidence, list[Player]]:
     """Return the unsung notes and their players. What still sounds like a voice is the singer's residue."""
-    evidence = evidence.select_notes(np.flatnonzero(~sung_line.is_sung))
+    is_residue = evidence.get_probabilities(VOCALS) > MAX_ACCOMPANIMENT_VOCAL_PROBABILITY
+    evidence = evidence.select_notes(np.flatnonzero(~(sung_line.is_sung | is_residue)))
     players = find_players(evidence, constraints.remove_named_players(VOCALS), has_other_parts=True)
     return evidence, [player for player in players if player.instrument != VOCALS]

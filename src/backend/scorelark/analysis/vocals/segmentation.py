@@ -4,17 +4,19 @@ swift-f0 fits constant pitches to the contour. This module removes the vibrato b
 scoops to their notes and divides the syllables that are sung on one pitch.
 """
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from dataclasses import replace
 from itertools import pairwise
 
 import numpy as np
 from numpy.typing import NDArray
 from scipy.ndimage import grey_closing, maximum_filter1d, median_filter, uniform_filter1d
+from scipy.special import expit, logit
 from swift_f0 import Note as Segment
 from swift_f0 import PitchResult, segment_notes
 
 from scorelark.analysis.onsets import convert_to_velocities, find_onset_peaks
+from scorelark.analysis.vocals.activations import VocalActivations
 from scorelark.analysis.vocals.contour import FRAME_RATE, convert_hz_to_pitch, convert_pitch_to_hz, find_frames
 from scorelark.domain.performance import PerformedNote
 
@@ -39,23 +41,68 @@ OUTLIER_WINDOW_NOTES = 9
 MIN_SYLLABLE_FRAMES = 7
 MIN_SYLLABLE_DIP_DB = 5.0
 DIP_WINDOW_FRAMES = 9
+MIN_ONSET_PROBABILITY = 0.6
+VOICING_RANGE = (0.01, 0.99)
+MAX_REFINEMENT_SEMITONES = 1.5
+MIN_FRAME_WEIGHT = 0.05
+MIN_SOLO_TUNING_SEMITONES = 1 / 3
+"""An unaccompanied singer drifts, so the nearest semitone is a better guess than a smaller tuning correction."""
 ONSET_DELAY_SEC = 0.01
 """The pitch of a sung note is measurable about this long after the note is heard to start."""
 
 
-def segment_contour(contour: PitchResult, tuning_semitones: float) -> tuple[PerformedNote, ...]:
-    pitches = convert_hz_to_pitch(contour.pitch_hz) - tuning_semitones
-    mean_pitches = uniform_filter1d(pitches, VIBRATO_PERIOD_FRAMES)
-    has_vibrato = detect_vibrato(pitches - mean_pitches)
-    # The time of the fit is proportional to the number of distinct pitches.
-    pitches = (np.where(has_vibrato, mean_pitches, pitches) * STEPS_PER_SEMITONE).round() / STEPS_PER_SEMITONE
-    steady_contour = replace(contour, pitch_hz=convert_pitch_to_hz(pitches), confidence=compute_voicing(contour))
-    segments = join_glides(segment_notes(steady_contour, pitch_hold_ms=PITCH_HOLD_MS), pitches)
-    segments = correct_outliers(segments)
+def segment_solo(contour: PitchResult) -> tuple[PerformedNote, ...]:
+    syllables = find_solo_syllables(contour)
+    return build_notes(syllables, contour, estimate_solo_tuning(syllables)) if syllables else ()
+
+
+def segment_stem(
+    contour: PitchResult, activations: VocalActivations, tuning_semitones: float
+) -> tuple[PerformedNote, ...]:
+    """Segment a stem that was separated from an accompaniment with `tuning_semitones`."""
+    syllables = find_stem_syllables(contour, activations)
+    return build_notes(syllables, contour, tuning_semitones) if syllables else ()
+
+
+def estimate_solo_tuning(syllables: Sequence[Segment]) -> float:
+    """Use the fitted pitches, because the spectrum of a wide vibrato peaks between the semitones."""
+    phasor = sum(
+        (note.end - note.start) * np.exp(2j * np.pi * convert_hz_to_pitch(note.pitch_hz)) for note in syllables
+    )
+    tuning_semitones = float(np.angle(phasor)) / (2 * np.pi)
+    return tuning_semitones if abs(tuning_semitones) >= MIN_SOLO_TUNING_SEMITONES else 0
+
+
+def find_solo_syllables(contour: PitchResult) -> list[Segment]:
+    """Divide a repeated pitch where a voiced consonant briefly lowers the loudness."""
+    pitches, has_vibrato = remove_vibrato(contour)
     # Vibrato modulates the loudness too.
     dips_db = ~has_vibrato * (grey_closing(contour.loudness_db, (DIP_WINDOW_FRAMES,)) - contour.loudness_db)
-    syllables = [syllable for segment in segments for syllable in split_syllables(segment, dips_db)]
-    return build_notes(syllables, contour) if syllables else ()
+    return split_segments(fit_segments(contour, pitches, compute_voicing(contour)), dips_db, MIN_SYLLABLE_DIP_DB)
+
+
+def find_stem_syllables(contour: PitchResult, activations: VocalActivations) -> list[Segment]:
+    """Separation distorts the loudness and adds leakage, so the vocal network finds the syllables and the rests."""
+    pitches, _ = remove_vibrato(contour)
+    estimates = np.clip([compute_voicing(contour), activations.sounding], *VOICING_RANGE)
+    segments = fit_segments(contour, pitches, expit(logit(estimates).mean(axis=0)))
+    syllables = split_segments(segments, activations.onsets, MIN_ONSET_PROBABILITY)
+    return [refine_pitch(syllable, pitches, activations.on_pitch) for syllable in syllables]
+
+
+def remove_vibrato(contour: PitchResult) -> tuple[NDArray[np.floating], NDArray[np.bool_]]:
+    """Return each frame's MIDI pitch without vibrato, and whether it had any."""
+    pitches = convert_hz_to_pitch(contour.pitch_hz)
+    mean_pitches = uniform_filter1d(pitches, VIBRATO_PERIOD_FRAMES)
+    has_vibrato = detect_vibrato(pitches - mean_pitches)
+    return np.where(has_vibrato, mean_pitches, pitches), has_vibrato
+
+
+def fit_segments(contour: PitchResult, pitches: NDArray[np.floating], voicing: NDArray[np.floating]) -> list[Segment]:
+    # The time of the fit is proportional to the number of distinct pitches.
+    pitches = (pitches * STEPS_PER_SEMITONE).round() / STEPS_PER_SEMITONE
+    steady_contour = replace(contour, pitch_hz=convert_pitch_to_hz(pitches), confidence=voicing)
+    return correct_outliers(join_glides(segment_notes(steady_contour, pitch_hold_ms=PITCH_HOLD_MS), pitches))
 
 
 def detect_vibrato(deviations: NDArray[np.floating]) -> NDArray[np.bool_]:
@@ -112,18 +159,35 @@ def correct_outliers(segments: Sequence[Segment]) -> list[Segment]:
     return notes
 
 
-def split_syllables(segment: Segment, dips_db: NDArray[np.floating]) -> Iterator[Segment]:
-    """Divide `segment` where a voiced consonant briefly lowers the loudness."""
-    inner_dips_db = dips_db[find_frames(segment.start, segment.end), None].astype(np.float32)
-    inner_dips_db[:MIN_SYLLABLE_FRAMES] = inner_dips_db[-MIN_SYLLABLE_FRAMES:] = 0
-    peaks = find_onset_peaks(inner_dips_db, FRAME_RATE, MIN_SYLLABLE_DIP_DB, MIN_SYLLABLE_FRAMES)
-    for start_sec, end_sec in pairwise([segment.start, *(segment.start + peaks.times_sec).tolist(), segment.end]):
-        yield replace(segment, start=start_sec, end=end_sec)
+def split_segments(
+    segments: Sequence[Segment], onset_strengths: NDArray[np.floating], threshold: float
+) -> list[Segment]:
+    """Divide each of `segments` at the peaks of `onset_strengths` that reach `threshold` and are not near its ends."""
+    syllables = []
+    for segment in segments:
+        strengths = onset_strengths[find_frames(segment.start, segment.end), None].astype(np.float32)
+        peaks = find_onset_peaks(strengths, FRAME_RATE, threshold, MIN_SYLLABLE_FRAMES)
+        is_inner = (peaks.frames >= MIN_SYLLABLE_FRAMES) & (peaks.frames < len(strengths) - MIN_SYLLABLE_FRAMES)
+        bounds_sec = [segment.start, *(segment.start + peaks.times_sec[is_inner]).tolist(), segment.end]
+        syllables += [replace(segment, start=start_sec, end=end_sec) for start_sec, end_sec in pairwise(bounds_sec)]
+    return syllables
 
 
-def build_notes(segments: Sequence[Segment], contour: PitchResult) -> tuple[PerformedNote, ...]:
+def refine_pitch(syllable: Segment, pitches: NDArray[np.floating], on_pitch: NDArray[np.floating]) -> Segment:
+    frames, fitted_pitch = find_frames(syllable.start, syllable.end), convert_hz_to_pitch(syllable.pitch_hz)
+    # The syllable may have been moved by an octave.
+    deviations = ((pitches[frames] - fitted_pitch + 6) % 12 - 6).clip(
+        -MAX_REFINEMENT_SEMITONES, MAX_REFINEMENT_SEMITONES
+    )
+    correction = np.average(deviations, weights=on_pitch[frames] + MIN_FRAME_WEIGHT)
+    return replace(syllable, pitch_hz=float(convert_pitch_to_hz(fitted_pitch + correction)))
+
+
+def build_notes(
+    segments: Sequence[Segment], contour: PitchResult, tuning_semitones: float
+) -> tuple[PerformedNote, ...]:
     frame_ranges = [find_frames(segment.start, segment.end) for segment in segments]
-    pitches = convert_hz_to_pitch(np.array([segment.pitch_hz for segment in segments]))
+    pitches = convert_hz_to_pitch(np.array([segment.pitch_hz for segment in segments])) - tuning_semitones
     levels_db = np.array([contour.loudness_db[frames].max() for frames in frame_ranges], np.float32)
     velocities = convert_to_velocities(np.power(10, levels_db / 20, dtype=np.float32))
     notes = []

@@ -9,7 +9,6 @@ from scipy.special import expit, logit
 from swift_f0 import PitchResult
 
 from scorelark.analysis.inference import FloatArray, run_network
-from scorelark.analysis.parts.classes import INSTRUMENT_CODES
 from scorelark.analysis.parts.evidence import NoteEvidence
 from scorelark.analysis.parts.note_table import NoteTable, get_durations_sec
 from scorelark.analysis.stems.filtering import filter_mid_channel
@@ -23,12 +22,13 @@ VOCALS = "vocals"
 MIN_VOICED_CONFIDENCE = 0.5
 MAX_SUNG_DEVIATION_SEMITONES = 1.0
 MIN_SUNG_FRACTION = 0.5
-MAX_GLIDE_SEMITONES = 0.5
 FEATURE_FLOOR = 0.01
 
 
 @dataclass(frozen=True)
 class SungLine:
+    stem: FloatArray
+    """Mono, at `CONTOUR_SAMPLE_RATE`."""
     contour: PitchResult
     is_sung: NDArray[np.bool_]
     """For each note of the evidence, whether it follows the contour."""
@@ -38,31 +38,24 @@ class SungLine:
 
 def read_sung_line(samples: StereoSamples, group_masks: GroupMasks, evidence: NoteEvidence) -> SungLine:
     mask = group_masks.sum_masks([StemGroup.VOCALS])
-    stem = filter_mid_channel(samples, group_masks, mask)
-    contour = track_pitch(soxr.resample(stem, SAMPLE_RATE, CONTOUR_SAMPLE_RATE))
+    stem = soxr.resample(filter_mid_channel(samples, group_masks, mask), SAMPLE_RATE, CONTOUR_SAMPLE_RATE)
+    contour = track_pitch(stem)
     pitches = np.where(contour.confidence >= MIN_VOICED_CONFIDENCE, convert_hz_to_pitch(contour.pitch_hz), np.nan)
     is_sung = find_sung_notes(evidence.notes, pitches)
     sung_durations_sec = get_durations_sec(evidence.notes) * is_sung
-    vocal_probabilities = get_vocal_probabilities(evidence)
+    vocal_probabilities = evidence.get_probabilities(VOCALS)
     vocal_probability = vocal_probabilities @ sung_durations_sec / (sung_durations_sec.sum() + FEATURE_FLOOR)
-    glides = np.abs(np.diff(pitches)).clip(max=MAX_GLIDE_SEMITONES)
-    voiced_count = np.count_nonzero(np.isfinite(glides))
     features = [
         np.log(measure_vocal_share(group_masks.magnitudes, mask[:, 0]) + FEATURE_FLOOR),
-        np.log(voiced_count / len(pitches) + FEATURE_FLOOR),
-        np.log(np.nansum(glides) / max(voiced_count, 1) + FEATURE_FLOOR),
+        np.log(np.isfinite(pitches).mean() + FEATURE_FLOOR),
         logit(np.clip(vocal_probability, FEATURE_FLOOR, 1 - FEATURE_FLOOR)),
     ]
-    return SungLine(contour, is_sung, np.array(features, np.float32))
+    return SungLine(stem, contour, is_sung, np.array(features, np.float32))
 
 
 def predict_singer_confidence(sung_line: SungLine) -> float:
     [logits] = run_network(NETWORK_NAME, features=sung_line.features[None])
     return float(expit(logits[0]))
-
-
-def get_vocal_probabilities(evidence: NoteEvidence) -> NDArray[np.floating]:
-    return np.exp(evidence.log_probabilities[:, INSTRUMENT_CODES.index(VOCALS)])
 
 
 def measure_vocal_share(magnitudes: FloatArray, center_mask: FloatArray) -> float:

@@ -1,0 +1,1 @@
+"""The network that divides a sung contour into notes."""
