@@ -3,18 +3,17 @@
 from collections.abc import Iterable
 
 import numpy as np
-import soxr
 from numpy.typing import NDArray
 
 from scorelark.analysis.drums.detection import detect_drums
 from scorelark.analysis.inference import FloatArray
 from scorelark.analysis.notes.detection import detect_notes
-from scorelark.analysis.spectrogram import SPECTROGRAM_SAMPLE_RATE, compute_spectrogram
+from scorelark.analysis.spectrogram import compute_spectrogram
 from scorelark.analysis.vocals.contour import convert_hz_to_pitch, find_frames, track_pitch
 from scorelark.analysis.vocals.segmentation import find_solo_syllables
 from scorelark.domain.performance import PerformedNote
-from training.data.bank import RENDER_SAMPLE_RATE, Labels
-from training.engine_input import convert_to_stereo, resample_for_contour
+from training.data.bank import Labels
+from training.engine_input import convert_to_stereo, resample_for_contour, resample_for_spectrogram
 
 
 def label_sung_notes(audio: FloatArray) -> Labels:
@@ -29,7 +28,7 @@ def measure_note_pitches(audio: FloatArray, notes: Labels) -> NDArray[np.floatin
 
 
 def label_pitched_notes(audio: FloatArray) -> Labels:
-    spectrogram = compute_spectrogram(soxr.resample(audio, RENDER_SAMPLE_RATE, SPECTROGRAM_SAMPLE_RATE))
+    spectrogram = compute_spectrogram(resample_for_spectrogram(audio))
     return convert_to_labels(detect_notes(spectrogram).notes)
 
 

@@ -11,13 +11,13 @@ from scipy import fft
 from scorelark.analysis.inference import FloatArray
 from scorelark.analysis.vocals.contour import convert_pitch_to_hz
 from scorelark.domain.instruments import INSTRUMENTS
+from scorelark.domain.pitch import get_pitch_class
 from training.data.audio_files import MAX_SAMPLE_SEC, read_audio_file, store_sample
 from training.data.bank import RENDER_SAMPLE_RATE, DrumKey, Patch, Sample
 from training.data.repositories import PatchEntry, Repository
 from training.data.splits import get_source_split
 
 NOTE_NAME_PATTERN = re.compile(r"(?<![a-z])([a-g])([#bs]?)(-?\d)(?!\d)")
-PITCH_CLASSES = {"c": 0, "d": 2, "e": 4, "f": 5, "g": 7, "a": 9, "b": 11}
 ACCIDENTAL_SEMITONES = {"": 0, "#": 1, "s": 1, "b": -1}
 RANGE_MARGIN_SEMITONES = 2
 MAX_LAYER_NOTE_COUNT = 28
@@ -68,7 +68,7 @@ def parse_pitch(file_stem: str) -> int:
     if match is None:
         raise ValueError(f"file_stem must contain a note name, got {file_stem!r}")
     letter, accidental, octave = match.groups()
-    return 12 * (int(octave) + 1) + PITCH_CLASSES[letter] + ACCIDENTAL_SEMITONES[accidental]
+    return 12 * (int(octave) + 1) + get_pitch_class(letter.upper()) + ACCIDENTAL_SEMITONES[accidental]
 
 
 def measure_pitch(audio: FloatArray, nominal_pitch: int) -> float:

@@ -1,12 +1,12 @@
 """Singing that is hard to tell from speech: fast, syllabic, and not quite in tune."""
 
 import numpy as np
-import soxr
 
 from scorelark.analysis.inference import FloatArray
-from scorelark.analysis.vocals.contour import CONTOUR_SAMPLE_RATE, FRAME_RATE, convert_hz_to_pitch, track_pitch
+from scorelark.analysis.vocals.contour import FRAME_RATE, convert_hz_to_pitch, track_pitch
 from scorelark.analysis.vocals.singer import MIN_VOICED_CONFIDENCE
 from training.data.bank import RENDER_SAMPLE_RATE
+from training.engine_input import resample_for_contour
 from training.rendering.randomness import Rng, draw_log_uniform
 
 NOTE_RANGE_SEC = (0.2, 0.5)
@@ -20,7 +20,7 @@ def retune_speech(rng: Rng, speech: FloatArray) -> FloatArray:
 
     The same voices then occur in both classes, and the detector must listen to the pitch instead of the speaker.
     """
-    contour = track_pitch(soxr.resample(speech, RENDER_SAMPLE_RATE, CONTOUR_SAMPLE_RATE))
+    contour = track_pitch(resample_for_contour(speech))
     is_voiced = contour.confidence >= min(MIN_VOICED_CONFIDENCE, contour.confidence.max())
     times_sec = contour.timestamps
     spoken_pitches = np.interp(times_sec, times_sec[is_voiced], convert_hz_to_pitch(contour.pitch_hz[is_voiced]))

@@ -5,7 +5,6 @@ from collections.abc import Iterator
 from typing import NamedTuple
 
 import numpy as np
-import soxr
 import torch
 from torch import Tensor
 
@@ -16,11 +15,10 @@ from scorelark.analysis.spectrogram import (
     FRAME_RATE,
     LOWEST_PITCH,
     PITCH_COUNT,
-    SPECTROGRAM_SAMPLE_RATE,
     compress_magnitudes,
     compute_magnitudes,
 )
-from training.data.bank import RENDER_SAMPLE_RATE
+from training.engine_input import resample_for_spectrogram
 from training.rendering.randomness import Rng, choose_item, choose_key, generate_curve
 from training.rendering.renderer import Renderer
 from training.rendering.scenarios import Scenario
@@ -78,7 +76,7 @@ def generate_batches(rng: Rng, renderer: Renderer) -> Iterator[NoteBatch]:
 
 def render_example(rng: Rng, renderer: Renderer) -> Example:
     clip = renderer.render_clip(rng, CLIP_SEC, choose_key(rng, SCENARIO_WEIGHTS))
-    magnitudes = compute_magnitudes(soxr.resample(clip.mixture, RENDER_SAMPLE_RATE, SPECTROGRAM_SAMPLE_RATE))
+    magnitudes = compute_magnitudes(resample_for_spectrogram(clip.mixture))
     note_targets = np.zeros((len(magnitudes), PITCH_COUNT, 3), np.float32)
     pedal = np.zeros(len(magnitudes), np.float32)
     for part in clip.parts:

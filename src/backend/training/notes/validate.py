@@ -4,12 +4,12 @@ from pathlib import Path
 
 import click
 import numpy as np
-import soxr
 
 from scorelark.analysis.notes.decoding import decode_notes
 from scorelark.analysis.notes.detection import detect_notes
-from scorelark.analysis.spectrogram import SPECTROGRAM_SAMPLE_RATE, compute_spectrogram
-from training.data.bank import RENDER_SAMPLE_RATE, Split
+from scorelark.analysis.spectrogram import compute_spectrogram
+from training.data.bank import Split
+from training.engine_input import resample_for_spectrogram
 from training.options import EXISTING_DIRECTORY
 from training.rendering.renderer import Renderer
 from training.rendering.scenarios import Scenario
@@ -30,7 +30,7 @@ def validate_notes(data_directory: Path, clip_count: int) -> None:
         scores = {threshold: OnsetScore() for threshold in THRESHOLDS}
         for _ in range(clip_count):
             clip = renderer.render_clip(rng, CLIP_SEC, scenario)
-            spectrogram = compute_spectrogram(soxr.resample(clip.mixture, RENDER_SAMPLE_RATE, SPECTROGRAM_SAMPLE_RATE))
+            spectrogram = compute_spectrogram(resample_for_spectrogram(clip.mixture))
             activations = detect_notes(spectrogram).activations
             expected = np.concatenate([part.notes for part in clip.parts if part.instrument != "drums"])
             for threshold, score in scores.items():

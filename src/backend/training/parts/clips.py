@@ -4,10 +4,10 @@ from enum import StrEnum
 from pathlib import Path
 
 import numpy as np
-import soxr
 
-from scorelark.analysis.spectrogram import SPECTROGRAM_SAMPLE_RATE, Spectrogram, compute_log_magnitudes
-from training.data.bank import RENDER_SAMPLE_RATE, Bank, Split
+from scorelark.analysis.spectrogram import Spectrogram, compute_log_magnitudes
+from training.data.bank import Bank, Split
+from training.engine_input import resample_for_spectrogram
 from training.parts.ensembles import arrange_ensemble, arrange_jazz_combo, arrange_piano_trio, choose_lines
 from training.rendering.expression import add_expression
 from training.rendering.mixing import RenderedClip
@@ -83,5 +83,5 @@ def arrange_varied_guitar(rng: Rng, bank: Bank, duration_sec: float) -> list[Par
 
 
 def compute_clip_spectrogram(clip: RenderedClip) -> Spectrogram:
-    samples = soxr.resample(clip.mixture, RENDER_SAMPLE_RATE, SPECTROGRAM_SAMPLE_RATE)
+    samples = resample_for_spectrogram(clip.mixture)
     return Spectrogram(compute_log_magnitudes(samples), tuning_semitones=0)

@@ -8,7 +8,13 @@ from scipy import fft, signal
 
 from scorelark.analysis.inference import FloatArray
 from training.data.bank import RENDER_SAMPLE_RATE
-from training.rendering.playback import CONTROL_HOP_SEC, CONTROL_HOP_SIZE, interpolate_samples, upsample_curve
+from training.rendering.playback import (
+    CONTROL_HOP_SEC,
+    CONTROL_HOP_SIZE,
+    delay_samples,
+    list_control_times,
+    upsample_curve,
+)
 from training.rendering.randomness import Curve, Rng, choose_item, draw_log_uniform, generate_curve
 
 EQUALIZER_FREQUENCIES_HZ = np.geomspace(20, RENDER_SAMPLE_RATE / 2, 768)
@@ -86,10 +92,9 @@ def apply_wah(rng: Rng, samples: FloatArray) -> FloatArray:
 
 def add_second_take(rng: Rng, samples: FloatArray) -> FloatArray:
     """Add a copy whose timing, and therefore pitch, wanders."""
-    times_sec = np.arange(len(samples) // CONTROL_HOP_SIZE + 2) * CONTROL_HOP_SEC
+    times_sec = list_control_times(len(samples))
     delays_sec = 0.015 + rng.uniform(0.001, 0.003) * generate_curve(rng, len(times_sec), 2 + int(4 * times_sec[-1]))
-    positions = upsample_curve(RENDER_SAMPLE_RATE * (times_sec - delays_sec))[: len(samples)]
-    return np.asarray(samples + rng.uniform(0.4, 1) * interpolate_samples(samples, positions), np.float32)
+    return np.asarray(samples + rng.uniform(0.4, 1) * delay_samples(samples, delays_sec), np.float32)
 
 
 def apply_amplifier(rng: Rng, samples: FloatArray, drive_range: tuple[float, float]) -> FloatArray:
@@ -103,11 +108,10 @@ def apply_amplifier(rng: Rng, samples: FloatArray, drive_range: tuple[float, flo
 
 
 def apply_chorus(rng: Rng, samples: FloatArray) -> FloatArray:
-    times_sec = np.arange(len(samples) // CONTROL_HOP_SIZE + 2) * CONTROL_HOP_SEC
+    times_sec = list_control_times(len(samples))
     angular_rate = 2 * np.pi * draw_log_uniform(rng, 0.4, 7)
     delays_sec = rng.uniform(0.005, 0.02) + rng.uniform(0.002, 0.01) / angular_rate * np.sin(angular_rate * times_sec)
-    positions = upsample_curve(RENDER_SAMPLE_RATE * (times_sec - delays_sec))[: len(samples)]
-    return np.asarray(0.8 * samples + rng.uniform(0.3, 0.7) * interpolate_samples(samples, positions), np.float32)
+    return np.asarray(0.8 * samples + rng.uniform(0.3, 0.7) * delay_samples(samples, delays_sec), np.float32)
 
 
 def compute_compressor_gains(rng: Rng, samples: FloatArray) -> FloatArray:
@@ -132,13 +136,21 @@ def generate_equalizer(rng: Rng, deviation_db: float) -> Curve:
     return 10 ** (deviation_db * (generate_curve(rng, size, 6) + 0.5 * generate_curve(rng, size, 28) + resonances) / 20)
 
 
+def compute_high_pass_gains(cutoff_hz: float) -> Curve:
+    return np.asarray(1 / np.sqrt(1 + (cutoff_hz / EQUALIZER_FREQUENCIES_HZ) ** 4))
+
+
+def compute_low_pass_gains(cutoff_hz: float) -> Curve:
+    return np.asarray(1 / np.sqrt(1 + (EQUALIZER_FREQUENCIES_HZ / cutoff_hz) ** 2))
+
+
 def generate_microphone(rng: Rng) -> Curve:
     """Return an equalizer that sometimes lacks the bass, as on a phone, or the treble, as after a codec."""
     gains = generate_equalizer(rng, 2.5)
     if rng.random() < 0.25:
-        gains /= np.sqrt(1 + (draw_log_uniform(rng, 50, 250) / EQUALIZER_FREQUENCIES_HZ) ** 4)
+        gains *= compute_high_pass_gains(draw_log_uniform(rng, 50, 250))
     if rng.random() < 0.2:
-        gains /= np.sqrt(1 + (EQUALIZER_FREQUENCIES_HZ / draw_log_uniform(rng, 1500, 8000)) ** 2)
+        gains *= compute_low_pass_gains(draw_log_uniform(rng, 1500, 8000))
     if rng.random() < 0.2:
         gains[choose_item(rng, BANDWIDTHS_HZ) * rng.uniform(0.9, 1) < EQUALIZER_FREQUENCIES_HZ] = 1e-3
     return gains

@@ -12,6 +12,11 @@ RAMP = np.arange(CONTROL_HOP_SIZE, dtype=np.float32) / CONTROL_HOP_SIZE
 INTERPOLATION_WEIGHTS = np.stack([1 - RAMP, RAMP])
 
 
+def list_control_times(sample_count: int) -> Curve:
+    """Return, in seconds, the control points that cover `sample_count` samples."""
+    return np.asarray(np.arange(sample_count // CONTROL_HOP_SIZE + 2) * CONTROL_HOP_SEC, np.float64)
+
+
 def upsample_curve(curve: Curve) -> FloatArray:
     """Interpolate `CONTROL_HOP_SIZE` samples between each pair of control values."""
     pairs = np.stack([curve[:-1], curve[1:]], axis=1, dtype=np.float32)
@@ -30,6 +35,12 @@ def interpolate_samples(source: FloatArray, positions: FloatArray) -> FloatArray
     indices = floors.astype(np.intp)
     lower, upper = source.take(indices, mode="clip"), source[1:].take(indices, mode="clip")
     return np.asarray(lower + (upper - lower) * (positions - floors), np.float32)
+
+
+def delay_samples(samples: FloatArray, delays_sec: Curve) -> FloatArray:
+    """Delay `samples` by a time that is given at each control point."""
+    positions = upsample_curve(RENDER_SAMPLE_RATE * (list_control_times(len(samples)) - delays_sec))
+    return interpolate_samples(samples, positions[: len(samples)])
 
 
 def extend_loop(source: FloatArray, loop: Span, sample_count: int) -> FloatArray:

@@ -8,7 +8,12 @@ from training.data.bank import RENDER_SAMPLE_RATE, Bank
 from training.rendering.effects import apply_instrument_effects, apply_vocal_effects
 from training.rendering.parts import RenderedPart, create_notes
 from training.rendering.phrases import choose_recording
-from training.rendering.playback import CONTROL_HOP_SEC, CONTROL_HOP_SIZE, interpolate_samples, upsample_curve
+from training.rendering.playback import (
+    CONTROL_HOP_SEC,
+    interpolate_samples,
+    list_control_times,
+    upsample_curve,
+)
 from training.rendering.randomness import Curve, Rng
 
 TRANSPOSITION_RANGE_SEMITONES = (-2, 6)
@@ -32,11 +37,11 @@ def render_singing(rng: Rng, bank: Bank, sample_count: int, pitch_classes: set[i
     transposition = rng.uniform(*TRANSPOSITION_RANGE_SEMITONES)
     pitches = find_nearest_pitches(sung_pitches + transposition, pitch_classes)
     shifts = transposition + rng.uniform(0.65, 1) * (pitches - sung_pitches - transposition)
-    source_times_sec = np.arange(source_size // CONTROL_HOP_SIZE + 2) * CONTROL_HOP_SEC
+    source_times_sec = list_control_times(source_size)
     semitones = np.interp(source_times_sec, (bounds_sec @ [[0.8, 0.2], [0.2, 0.8]]).ravel(), shifts.repeat(2))
     output_times_sec = np.cumsum(CONTROL_HOP_SEC * np.exp2(-semitones / 12)) - CONTROL_HOP_SEC
 
-    control_times_sec = np.arange(sample_count // CONTROL_HOP_SIZE + 2) * CONTROL_HOP_SEC
+    control_times_sec = list_control_times(sample_count)
     positions = RENDER_SAMPLE_RATE * np.interp(control_times_sec, output_times_sec, source_times_sec)
     samples = interpolate_samples(source, upsample_curve(positions))[:sample_count]
     bounds_sec += np.interp(bounds_sec, source_times_sec, output_times_sec - source_times_sec)

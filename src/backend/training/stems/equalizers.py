@@ -5,7 +5,12 @@ import numpy as np
 from scorelark.analysis.inference import FloatArray
 from scorelark.analysis.stems.groups import StemGroup
 from scorelark.analysis.stems.transform import ANALYZED_BIN_COUNT, BIN_FREQUENCIES_HZ
-from training.rendering.effects import EQUALIZER_FREQUENCIES_HZ, generate_equalizer
+from training.rendering.effects import (
+    EQUALIZER_FREQUENCIES_HZ,
+    compute_high_pass_gains,
+    compute_low_pass_gains,
+    generate_equalizer,
+)
 from training.rendering.randomness import Rng, draw_log_uniform
 
 LEVELS_DB = {StemGroup.VOCALS: -1.5, StemGroup.BASS: 2.5, StemGroup.OTHER: 0.5, StemGroup.DRUMS: 1.5}
@@ -28,9 +33,7 @@ def generate_channel_gains(rng: Rng, group: StemGroup) -> FloatArray:
         octaves = np.log2(EQUALIZER_FREQUENCIES_HZ / draw_log_uniform(rng, *KICK_FREQUENCY_RANGE_HZ))
         gains *= 10 ** (rng.uniform(*KICK_BOOST_RANGE_DB) * (np.exp(-np.square(octaves / 0.8)) - 0.25) / 20)
     elif is_filtered:
-        gains /= np.sqrt(1 + (draw_log_uniform(rng, *HIGH_PASS_RANGES_HZ[group]) / EQUALIZER_FREQUENCIES_HZ) ** 4)
+        gains *= compute_high_pass_gains(draw_log_uniform(rng, *HIGH_PASS_RANGES_HZ[group]))
     if group is StemGroup.BASS and rng.random() < BASS_LOW_PASS_PROBABILITY:
-        gains *= BASS_LOW_PASS_GAIN / np.hypot(
-            1, EQUALIZER_FREQUENCIES_HZ / draw_log_uniform(rng, *BASS_LOW_PASS_RANGE_HZ)
-        )
+        gains *= BASS_LOW_PASS_GAIN * compute_low_pass_gains(draw_log_uniform(rng, *BASS_LOW_PASS_RANGE_HZ))
     return np.asarray(np.interp(BIN_FREQUENCIES_HZ[:ANALYZED_BIN_COUNT], EQUALIZER_FREQUENCIES_HZ, gains), np.float32)

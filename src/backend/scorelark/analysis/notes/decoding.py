@@ -43,7 +43,7 @@ def decode_notes(
     for index in np.argsort(peaks.times_sec, kind="stable"):
         column, start_sec = int(peaks.columns[index]), float(peaks.times_sec[index])
         sounding = activations.sounding[:, column]
-        duration_sec = measure_duration(sounding, MIN_SOUNDING_PROBABILITY, start_sec, float(limits_sec[index]))
+        duration_sec = measure_duration(sounding, start_sec, float(limits_sec[index]))
         velocity, confidence = int(velocities[index]), float(peaks.confidences[index])
         notes.append(PerformedNote(LOWEST_PITCH + column, start_sec, duration_sec, velocity, confidence))
     return tuple(notes)
@@ -55,17 +55,17 @@ def measure_continuity(sounding: FloatArray) -> FloatArray:
     return np.asarray(sliding_window_view(padded, CONTINUITY_FRAME_COUNT, axis=0).min(axis=2))
 
 
-def measure_duration(probabilities: FloatArray, threshold: float, start_sec: float, limit_sec: float) -> float:
-    """Return the time from `start_sec` until `probabilities` fall below `threshold`, or until `limit_sec`."""
+def measure_duration(probabilities: FloatArray, start_sec: float, limit_sec: float) -> float:
+    """Return the time from `start_sec` until `probabilities` fall below `MIN_SOUNDING_PROBABILITY`, or `limit_sec`."""
     first_frame = round((start_sec + MIN_DURATION_SEC) * FRAME_RATE)
     frames_below = first_frame + np.flatnonzero(
-        probabilities[first_frame : int(limit_sec * FRAME_RATE) + 1] < threshold
+        probabilities[first_frame : int(limit_sec * FRAME_RATE) + 1] < MIN_SOUNDING_PROBABILITY
     )
     if not len(frames_below):
         return limit_sec - start_sec
     frame = int(frames_below[0])
     before, after = probabilities[frame - 1 : frame + 1].tolist()
-    crossing_frame = frame - (threshold - after) / (max(before, threshold) - after)
+    crossing_frame = frame - (MIN_SOUNDING_PROBABILITY - after) / (max(before, MIN_SOUNDING_PROBABILITY) - after)
     return min(max(crossing_frame / FRAME_RATE - start_sec, MIN_DURATION_SEC), limit_sec - start_sec)
 
 
